@@ -1,0 +1,21 @@
+import { createTransport } from 'nodemailer';
+import type { MailGateway } from './mail.gateway';
+
+/** `url` is as in `smtps://user:password@host`; `from` as in `Quadhop <hello@example.com>`. */
+export function createSmtpMailGateway({ url, from }: { url: string; from: string }): MailGateway {
+  // The default time-outs are minutes, for which a silent mail server would hold up other jobs.
+  const address = new URL(url);
+  for (const timeout of ['connectionTimeout', 'greetingTimeout', 'socketTimeout']) {
+    if (!address.searchParams.has(timeout)) address.searchParams.set(timeout, '15000');
+  }
+  const transport = createTransport(address.href);
+  const domain = from.slice(from.lastIndexOf('@') + 1).replace('>', '');
+
+  return {
+    async send({ id, to, subject, text }) {
+      // One Message-ID for every attempt lets the mailbox drop a repeat.
+      const messageId = `<${encodeURIComponent(id)}@${domain}>`;
+      await transport.sendMail({ from, to: { name: '', address: to }, subject, text, messageId });
+    },
+  };
+}
