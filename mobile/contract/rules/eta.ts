@@ -1,0 +1,32 @@
+import { MINUTE, WINDOWS } from './limits';
+import { isHeld, type OrderStatus } from './status';
+import { after, toMillis, type Instant } from './time';
+
+const WALKING_METERS_PER_MINUTE = 80;
+/** Couriers are not tracked, so their walk to the pickup is assumed. */
+const WALK_TO_PICKUP = 6 * MINUTE;
+
+export const walkingMinutes = (meters: number): number => meters / WALKING_METERS_PER_MINUTE;
+
+interface Trip {
+  status: OrderStatus;
+  distanceMeters: number;
+  readyAt: Instant | null;
+  acceptedAt: Instant | null;
+  pickedUpAt: Instant | null;
+}
+
+/** Null unless a courier holds the order. What is still to come is at least a minute away. */
+export function estimateTimes(trip: Trip, now: Instant): { pickupAt: Date; dropoffAt: Date } | null {
+  if (!isHeld(trip.status) || trip.acceptedAt === null) return null;
+  const soonest = toMillis(now) + MINUTE;
+  const pickup = toMillis(
+    trip.pickedUpAt ??
+      Math.max(soonest, toMillis(trip.acceptedAt) + WALK_TO_PICKUP, toMillis(trip.readyAt ?? 0)),
+  );
+  const dropoff = Math.max(soonest, pickup + walkingMinutes(trip.distanceMeters) * MINUTE);
+  return { pickupAt: new Date(pickup), dropoffAt: new Date(dropoff) };
+}
+
+export const stallDeadline = (movedAt: Instant, readyAt: Instant | null): Date =>
+  after(Math.max(toMillis(movedAt), toMillis(readyAt ?? 0)), WINDOWS.stall);

@@ -1,0 +1,17 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+
+/** The number in E.164, or null. One without a country code is read as American. */
+export function parsePhone(text: string): string | null {
+  // Numbers copied from a contact card carry invisible direction marks.
+  const visible = text.replace(/[\u200e\u200f\u202a-\u202e]/g, '').trim();
+  const phone = parsePhoneNumberFromString(visible, { defaultCountry: 'US', extract: false });
+  return phone?.isValid() && !phone.ext ? phone.number : null;
+}
+
+export function formatPhone(e164: string): string {
+  const phone = parsePhoneNumberFromString(e164);
+  if (!phone) return e164;
+  return phone.countryCallingCode === '1' ? phone.formatNational() : phone.formatInternational();
+}
+
+export const firstName = (name: string): string => name.trim().split(/\s+/)[0] ?? '';

@@ -1,0 +1,14 @@
+import { MINUTE } from './limits';
+
+/** A moment as the server (Date), the wire (ISO text) or a clock (milliseconds) holds it. */
+export type Instant = Date | string | number;
+
+export const toMillis = (instant: Instant): number => new Date(instant).getTime();
+
+export const after = (start: Instant, span: number): Date => new Date(toMillis(start) + span);
+
+/** A deadline has passed at its own instant. */
+export const hasPassed = (deadline: Instant, now: Instant): boolean => toMillis(now) >= toMillis(deadline);
+
+export const minutesUntil = (deadline: Instant, now: Instant): number =>
+  Math.max(0, Math.ceil((toMillis(deadline) - toMillis(now)) / MINUTE));
