@@ -131,6 +131,8 @@ export class Bank {
       return;
     }
     this.operations.set(entry.key, entry);
-    if (entry.result.status === 'succeeded') this.ledger.post(entry.key, entry.request);
+    if (entry.result.status !== 'succeeded') return;
+    this.ledger.post(entry.key, entry.request);
+    if (entry.request.kind === 'release') this.releasedKeys.add(entry.request.hold);
   }
 }
