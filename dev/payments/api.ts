@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { operationRequest, setupRequest } from '../../mobile/backend/src/gateways/payment.protocol';
 import type { Bank, Operation } from './bank';
 import type { Fault, Faults } from './faults';
+import { readToken } from './methods';
 import type { Setups } from './pages';
 
 const origin = (request: Request) => `http://${request.socket.localAddress}:${request.socket.localPort}`;
@@ -45,7 +46,7 @@ export function apiRoutes(secret: string, bank: Bank, setups: Setups, faults: Fa
   });
 
   routes.get('/methods/:token', (request, response) => {
-    const method = bank.methods.get(request.params.token);
+    const method = readToken(request.params.token);
     if (method) response.json(method.details);
     else refuse(response, 404, 'There is no such token.');
   });

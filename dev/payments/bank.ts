@@ -1,12 +1,7 @@
-import { randomUUID } from 'node:crypto';
-import type {
-  MethodKind,
-  PaymentMethodDetails,
-  PaymentRequest,
-} from '../../mobile/backend/src/gateways/payment.gateway';
+import type { PaymentRequest } from '../../mobile/backend/src/gateways/payment.gateway';
 import { type Journal, openJournal } from './journal';
 import { Ledger } from './ledger';
-import { type Behaviour, CARD_EXPIRY, findTestMethod } from './methods';
+import { readToken } from './methods';
 
 const MINIMUM_CHARGE_CENTS = 50;
 
@@ -19,12 +14,6 @@ export interface Operation {
   result: Result;
 }
 
-interface Method {
-  token: string;
-  behaviour: Behaviour;
-  details: PaymentMethodDetails;
-}
-
 const failed = (reason: string): Result => ({ status: 'failed', reason });
 const succeeded: Result = { status: 'succeeded' };
 const cardDeclined = failed('The card was declined.');
@@ -34,25 +23,15 @@ const voided = failed('The authorization was released.');
 /** The sandbox's rules and memory, apart from HTTP. */
 export class Bank {
   readonly ledger = new Ledger();
-  readonly methods = new Map<string, Method>();
   readonly operations = new Map<string, Operation>();
   private readonly releasedKeys = new Set<string>();
-  private readonly journal?: Journal<Method | Operation>;
+  private readonly journal?: Journal<Operation>;
 
   constructor(ledgerFile?: string) {
     if (!ledgerFile) return;
     this.journal = openJournal(ledgerFile);
     for (const entry of this.journal.past) this.remember(entry);
   }
-
-  issueToken = (wanted: { kind: MethodKind; customer: string; behaviour?: Behaviour }): string => {
-    const { kind, customer, behaviour = 'works' } = wanted;
-    const method = findTestMethod(kind, behaviour);
-    if (!method) throw new Error(`The sandbox has no ${kind} with the behaviour "${behaviour}"`);
-    const { brand, last4 } = method;
-    const details = { kind, customer, brand, last4, expires: kind === 'card' ? CARD_EXPIRY : null };
-    return this.record({ token: `tok_${randomUUID()}`, behaviour, details }).token;
-  };
 
   perform(key: string, request: PaymentRequest): Operation {
     const operation = this.record({ key, request, result: this.decide(key, request) });
@@ -89,7 +68,7 @@ export class Bank {
     if (isCharge && request.amountCents < MINIMUM_CHARGE_CENTS) return failed('The least charge is $0.50.');
 
     if ('method' in request) {
-      const method = this.methods.get(request.method);
+      const method = readToken(request.method);
       const kind = request.kind === 'payout' ? 'payout_account' : 'card';
       if (method?.details.kind !== kind || method.details.customer !== request.customer) {
         return failed('The payment method was not recognized.');
@@ -111,7 +90,7 @@ export class Bank {
     }
     if (!hold.open) return failed('The hold was already captured or released.');
     if (request.amountCents > hold.amountCents) return failed('That is more than was held.');
-    return this.methods.get(hold.method)?.behaviour === 'capture_fails' ? cardDeclined : succeeded;
+    return readToken(hold.method)?.behaviour === 'capture_fails' ? cardDeclined : succeeded;
   }
 
   private conclude(key: string, waiting: Result['status'][], result: Result) {
@@ -119,17 +98,13 @@ export class Bank {
     if (operation && waiting.includes(operation.result.status)) this.record({ ...operation, result });
   }
 
-  private record<Entry extends Method | Operation>(entry: Entry): Entry {
+  private record(entry: Operation): Operation {
     this.journal?.append(entry);
     this.remember(entry);
     return entry;
   }
 
-  private remember(entry: Method | Operation) {
-    if ('token' in entry) {
-      this.methods.set(entry.token, entry);
-      return;
-    }
+  private remember(entry: Operation) {
     this.operations.set(entry.key, entry);
     if (entry.result.status !== 'succeeded') return;
     this.ledger.post(entry.key, entry.request);

@@ -3,6 +3,7 @@ import { type Address, listen } from '../web/listen';
 import { apiRoutes } from './api';
 import { Bank } from './bank';
 import { Faults } from './faults';
+import { issueToken } from './methods';
 import { pageRoutes, type Setups } from './pages';
 
 export type { Fault } from './faults';
@@ -31,7 +32,7 @@ export async function startSandbox({ key, ledgerFile, ...address }: Options) {
     url: server.url,
     ledger: { order, customer, total, operations: () => [...bank.operations.values()] },
     faults,
-    issueToken: bank.issueToken,
+    issueToken,
     /** Answers a confirmation page as its cardholder would. */
     async confirm(actionUrl: string, answer: 'approve' | 'refuse' = 'approve') {
       const response = await fetch(actionUrl, { method: 'POST', body: new URLSearchParams({ answer }) });

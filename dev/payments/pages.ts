@@ -2,7 +2,7 @@ import express, { type Response, Router } from 'express';
 import type { MethodKind, PaymentGateway } from '../../mobile/backend/src/gateways/payment.gateway';
 import { html, page } from '../web/html';
 import type { Bank } from './bank';
-import { CARD_EXPIRY, findTestMethod, testMethods } from './methods';
+import { CARD_EXPIRY, findTestMethod, issueToken, testMethods } from './methods';
 
 /** Set-ups that were started and not yet finished, by the id in their page's address. */
 export type Setups = Map<string, Parameters<PaymentGateway['startSetup']>[0]>;
@@ -82,7 +82,7 @@ export function pageRoutes(bank: Bank, setups: Setups) {
       if (!setup || !method) return expired(response);
       setups.delete(request.params.id);
       const back = new URL(setup.returnUrl);
-      back.searchParams.set('token', bank.issueToken({ ...setup, behaviour: method.behaviour }));
+      back.searchParams.set('token', issueToken({ ...setup, behaviour: method.behaviour }));
       response.redirect(303, back.href);
     });
 

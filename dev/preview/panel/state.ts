@@ -1,0 +1,15 @@
+/** What `npm run dev` tells the panel. */
+export interface PanelState {
+  password: string;
+  logins: { email: string; name: string; role: string }[];
+  applicants: { email: string; name: string }[];
+  /** The newest first. */
+  mail: { id: string; to: string; subject: string; text: string }[];
+  inboxUrl: string;
+}
+
+export interface PanelActions {
+  signIn(input: { email: string }): Promise<{ token: string }>;
+  approve(input: { email: string }): Promise<object>;
+  postJob(input: object): Promise<object>;
+}
