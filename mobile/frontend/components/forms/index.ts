@@ -1,0 +1,10 @@
+export { FormCheckbox, FormChips, FormField, FormSwitch } from './bindings';
+export { Checkbox } from './Checkbox';
+export { Chips, type Option } from './Chips';
+export { CodeDigits, CodeInput } from './Code';
+export { Field, FieldError } from './Field';
+export { PhotoField } from './PhotoField';
+export { SearchField } from './SearchField';
+export { Segmented } from './Segmented';
+export { SwitchRow } from './SwitchRow';
+export { TextField, type TextFieldProps } from './TextField';

@@ -1,0 +1,70 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CountBadge, Icon, Text, Touchable, type IconName } from '@/components/ui';
+import { makeStyles, radius, sizes, space } from '@/constants/theme';
+
+interface TabBarProps extends BottomTabBarProps {
+  /** By route name. */
+  icons: Record<string, IconName>;
+}
+
+export function TabBar({ state, descriptors, navigation, insets, icons }: TabBarProps) {
+  const { t } = useTranslation('common');
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, space.sm) }]}>
+      {state.routes.map((route, index) => {
+        const { title: label = route.name, tabBarBadge: badge } = descriptors[route.key]?.options ?? {};
+        const icon = icons[route.name];
+        const active = index === state.index;
+        const color = active ? 'link' : 'muted';
+
+        function open() {
+          const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+          if (!active && !event.defaultPrevented) navigation.navigate(route.name, route.params);
+        }
+
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-selected={active}
+            aria-label={badge ? t('withNew', { label, badge }) : label}
+            onPress={open}
+            style={styles.tab}
+          >
+            <View style={styles.icon}>
+              {icon && <Icon name={icon} size={24} color={color} />}
+              <CountBadge count={Number(badge)} />
+            </View>
+            <Text
+              variant="caption"
+              weight={active ? 'bold' : 'regular'}
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.15}
+            >
+              {label}
+            </Text>
+            <View style={[styles.underline, active && styles.lit]} />
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  bar: {
+    flexDirection: 'row',
+    padding: space.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.rule,
+    backgroundColor: colors.surface,
+  },
+  tab: { flex: 1, alignItems: 'center', gap: 3 },
+  icon: { width: sizes.target, alignItems: 'center', paddingTop: space.xs },
+  underline: { width: space.xl, height: 3, borderRadius: radius.pill },
+  lit: { backgroundColor: colors.link },
+}));

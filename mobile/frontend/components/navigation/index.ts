@@ -1,0 +1,3 @@
+export { Header } from './Header';
+export { Screen, ScreenBannerContext } from './Screen';
+export { TabBar } from './TabBar';

@@ -1,0 +1,63 @@
+import { Image, type ImageSource } from 'expo-image';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles, space } from '@/constants/theme';
+import { IconButton } from './IconButton';
+import { Row } from './Layout';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+interface ViewerProps {
+  source: ImageSource | null | undefined;
+  label: string;
+  onClose(): void;
+}
+
+export function PhotoViewer({ visible, ...viewer }: ViewerProps & { visible: boolean }) {
+  return visible ? <Viewer {...viewer} /> : null;
+}
+
+function Viewer({ source, label, onClose }: ViewerProps) {
+  const { t } = useTranslation('common');
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [failed, setFailed] = useState(false);
+  return (
+    <Overlay label={label} onClose={onClose}>
+      <View style={[styles.page, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+        <Row style={styles.bar}>
+          <Text variant="section" color="white" role="heading" style={styles.fill}>
+            {label}
+          </Text>
+          <IconButton icon="x" variant="header" label={t('close')} onPress={onClose} />
+        </Row>
+        <ScrollView maximumZoomScale={4} contentContainerStyle={styles.stage}>
+          {failed || !source ? (
+            <Text color="white" align="center">
+              {t('photo.unavailable')}
+            </Text>
+          ) : (
+            <Image
+              source={source}
+              accessible
+              accessibilityLabel={label}
+              contentFit="contain"
+              allowDownscaling={false}
+              onError={() => setFailed(true)}
+              style={styles.fill}
+            />
+          )}
+        </ScrollView>
+      </View>
+    </Overlay>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  page: { flex: 1, backgroundColor: colors.black },
+  bar: { padding: space.sm, paddingLeft: space.lg },
+  stage: { flexGrow: 1, justifyContent: 'center' },
+  fill: { flex: 1 },
+}));

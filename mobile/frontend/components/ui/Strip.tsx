@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { radius, space, useTheme, type Tone } from '@/constants/theme';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+const toneIcons: Record<Tone, IconName> = {
+  info: 'info',
+  success: 'check-circle',
+  warning: 'alert-triangle',
+  danger: 'alert-circle',
+  neutral: 'info',
+};
+
+interface StripProps {
+  text: string;
+  tone?: Tone;
+  icon?: IconName;
+  trailing?: ReactNode;
+}
+
+/** Says what is happening, or whose turn it is. */
+export function Strip({ text, tone = 'info', icon = toneIcons[tone], trailing }: StripProps) {
+  const { tones } = useTheme();
+  return (
+    <Row
+      role={tone === 'danger' ? 'alert' : undefined}
+      aria-live="polite"
+      style={[styles.strip, { backgroundColor: tones[tone].tint }]}
+    >
+      <Icon name={icon} size={18} color={tone} />
+      <Text weight="medium" color={tone} style={styles.text}>
+        {text}
+      </Text>
+      {trailing}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { paddingHorizontal: space.md, borderRadius: radius.md },
+  text: { flex: 1, paddingVertical: 10 },
+});

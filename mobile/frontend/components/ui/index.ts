@@ -1,0 +1,17 @@
+export { Avatar } from './Avatar';
+export { Badge, CountBadge } from './Badge';
+export { Button, type ButtonProps } from './Button';
+export { Gradient } from './Gradient';
+export { Icon, type IconName } from './Icon';
+export { IconButton } from './IconButton';
+export { IconCircle } from './IconCircle';
+export { Column, Divider, Row } from './Layout';
+export { Photo } from './Photo';
+export { PhotoViewer } from './PhotoViewer';
+export { SectionTitle } from './SectionTitle';
+export { Sheet } from './Sheet';
+export { Stars } from './Stars';
+export { EmptyState, StateView } from './States';
+export { Strip } from './Strip';
+export { Text } from './Text';
+export { Touchable } from './Touchable';

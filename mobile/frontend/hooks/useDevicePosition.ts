@@ -1,0 +1,58 @@
+import type { Point } from '@quadhop/contract';
+import * as Location from 'expo-location';
+import { useCallback, useEffect, useState } from 'react';
+
+const PATIENCE_MS = 8000;
+
+type Fix = { source: 'device'; point: Point } | { source: 'denied' | 'unavailable'; point?: undefined };
+
+export interface DevicePosition {
+  point: Point;
+  /** Anything but `device` means that `point` is the fallback. */
+  source: Fix['source'];
+}
+
+/** Indoors, a phone may never answer. */
+function withinPatience<T>(work: Promise<T>) {
+  return new Promise<T>((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error('The device gave no position in time.')), PATIENCE_MS);
+    void work.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
+async function readFix(permission: () => Promise<{ granted: boolean }>): Promise<Fix> {
+  try {
+    if (!(await withinPatience(permission())).granted) return { source: 'denied' };
+    const { coords } = await withinPatience(
+      Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }),
+    );
+    return { source: 'device', point: { lat: coords.latitude, lng: coords.longitude } };
+  } catch {
+    return { source: 'unavailable' };
+  }
+}
+
+/**
+ * Where the phone is, or else `fallback`. Only `locate` asks for permission; with `onMount`, the position is
+ * read at once where that was already given.
+ */
+export function useDevicePosition(fallback: Point, { onMount = false } = {}) {
+  const [fix, setFix] = useState<Fix>();
+  const [locating, setLocating] = useState(false);
+  const { lat, lng } = fallback;
+
+  useEffect(() => {
+    if (onMount)
+      void readFix(Location.getForegroundPermissionsAsync).then((first) => setFix((later) => later ?? first));
+  }, [onMount]);
+
+  const locate = useCallback(async (): Promise<DevicePosition> => {
+    setLocating(true);
+    const found = await readFix(Location.requestForegroundPermissionsAsync);
+    setFix(found);
+    setLocating(false);
+    return { source: found.source, point: found.point ?? { lat, lng } };
+  }, [lat, lng]);
+
+  return { point: fix?.point ?? fallback, source: fix?.source, locating, locate };
+}
