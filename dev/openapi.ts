@@ -22,9 +22,11 @@ function requestOf({ method, path, input, upload }: contract.Endpoint): RouteCon
 
 export function openApiText(): string {
   // The contract's exported schemas become components under the same names.
-  for (const [id, value] of Object.entries(contract)) {
-    if (value instanceof z.ZodObject && id !== 'PageQuery') z.globalRegistry.add(value, { id });
-  }
+  const components = Object.entries(contract).flatMap(([id, value]) =>
+    value instanceof z.ZodObject && id !== 'PageQuery'
+      ? [(value as z.ZodType).register(z.globalRegistry, { id })]
+      : [],
+  );
 
   const registry = new OpenAPIRegistry();
   registry.registerComponent('securitySchemes', 'session', { type: 'http', scheme: 'bearer' });
@@ -48,7 +50,7 @@ export function openApiText(): string {
     });
   }
 
-  const document = new OpenApiGeneratorV31(registry.definitions).generateDocument({
+  const document = new OpenApiGeneratorV31([...components, ...registry.definitions]).generateDocument({
     openapi: '3.1.0',
     info: { title: 'Quadhop API', version: manifest.version, description: manifest.description },
   });
