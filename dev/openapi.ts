@@ -21,12 +21,16 @@ function requestOf({ method, path, input, upload }: contract.Endpoint): RouteCon
 }
 
 export function openApiText(): string {
-  // The contract's exported schemas become components under the same names.
-  const components = Object.entries(contract).flatMap(([id, value]) =>
-    value instanceof z.ZodObject && id !== 'PageQuery'
-      ? [(value as z.ZodType).register(z.globalRegistry, { id })]
-      : [],
+  // Whole bodies become components, named as in the contract. Their parts stay inline, since the
+  // generator cannot express a reference that may be null.
+  const bodies = Object.values(contract.endpoints).flatMap(({ method, input, output }) =>
+    method === 'get' ? [output] : [input, output],
   );
+  for (const [id, value] of Object.entries(contract)) {
+    if (value instanceof z.ZodType && [...bodies, contract.ErrorBody].includes(value)) {
+      z.globalRegistry.add(value, { id });
+    }
+  }
 
   const registry = new OpenAPIRegistry();
   registry.registerComponent('securitySchemes', 'session', { type: 'http', scheme: 'bearer' });
@@ -50,7 +54,7 @@ export function openApiText(): string {
     });
   }
 
-  const document = new OpenApiGeneratorV31([...components, ...registry.definitions]).generateDocument({
+  const document = new OpenApiGeneratorV31(registry.definitions).generateDocument({
     openapi: '3.1.0',
     info: { title: 'Quadhop API', version: manifest.version, description: manifest.description },
   });
