@@ -97,7 +97,7 @@ export function DialogLayer({ dialog, children }: { dialog?: DialogProps; childr
 }
 
 export function useDialog() {
-  const { t } = useTranslation('common');
+  const { t } = useTranslation('kit');
   const ask = use(AskContext);
   if (!ask) throw new Error('useDialog needs a DialogProvider above it.');
 

@@ -6,7 +6,7 @@ import { pickJpeg, type PhotoSource } from '@/services/pickJpeg';
 
 /** `pick` gives the key of a kept JPEG, or null after a change of mind or a problem that it has explained. */
 export function usePhotoPicker() {
-  const { t } = useTranslation('common');
+  const { t } = useTranslation('kit');
   const { photos, apps } = useDevice();
   const dialog = useDialog();
   const [busy, setBusy] = useState(false);

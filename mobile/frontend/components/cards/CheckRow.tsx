@@ -19,7 +19,7 @@ type CheckRowProps = Pick<ComponentProps<typeof ListRow>, 'title' | 'subtitle' |
 
 /** A line of a checklist or timeline. */
 export function CheckRow({ state, ...row }: CheckRowProps) {
-  const { t } = useTranslation('common');
+  const { t } = useTranslation('kit');
   const mark = (
     <View accessible role="img" aria-label={t(`progress.${state}`)}>
       <Icon {...marks[state]} size={22} />

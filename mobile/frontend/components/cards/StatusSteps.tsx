@@ -13,7 +13,7 @@ interface StatusStepsProps {
 }
 
 export function StatusSteps({ steps, current }: StatusStepsProps) {
-  const { t } = useTranslation('common');
+  const { t } = useTranslation('kit');
   const { colors, tones } = useTheme();
 
   function lineInto(index: number) {

@@ -73,7 +73,7 @@ interface ThumbnailProps {
 }
 
 function Thumbnail({ photo, number, locked, onRemove }: ThumbnailProps) {
-  const { t } = useTranslation('common');
+  const { t } = useTranslation('kit');
   const styles = useStyles();
   return (
     <View>

@@ -3,7 +3,7 @@ import { IconButton } from '@/components/ui';
 import { TextField, type TextFieldProps } from './TextField';
 
 export function SearchField(props: TextFieldProps & { value: string; onChangeText(text: string): void }) {
-  const { t } = useTranslation('common');
+  const { t } = useTranslation('kit');
   return (
     <TextField
       hideLabel

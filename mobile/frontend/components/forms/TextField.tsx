@@ -30,7 +30,7 @@ export function TextField({
   style,
   ...input
 }: TextFieldProps) {
-  const { t } = useTranslation('common');
+  const { t } = useTranslation('kit');
   const { colors } = useTheme();
   const styles = useStyles();
   const [focused, setFocused] = useState(false);

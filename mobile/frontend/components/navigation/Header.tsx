@@ -22,7 +22,7 @@ interface HeaderProps {
 }
 
 export function Header({ title, subtitle, back, onBack, align, greeting, trailing, children }: HeaderProps) {
-  const { t } = useTranslation('common');
+  const { t } = useTranslation('kit');
   const insets = useSafeAreaInsets();
   const navigation = use(NavigationContext);
   const goBack = onBack ?? (back ? () => navigation?.goBack() : undefined);

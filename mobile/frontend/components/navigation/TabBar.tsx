@@ -1,22 +1,21 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CountBadge, Icon, Text, Touchable, type IconName } from '@/components/ui';
-import { makeStyles, radius, sizes, space } from '@/constants/theme';
+import { CountBadge, Text, Touchable } from '@/components/ui';
+import { makeStyles, radius, sizes, space, useTheme } from '@/constants/theme';
 
-interface TabBarProps extends BottomTabBarProps {
-  /** By route name. */
-  icons: Record<string, IconName>;
-}
-
-export function TabBar({ state, descriptors, navigation, insets, icons }: TabBarProps) {
-  const { t } = useTranslation('common');
+export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation('kit');
   const styles = useStyles();
+  const { colors } = useTheme();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, space.sm) }]}>
       {state.routes.map((route, index) => {
-        const { title: label = route.name, tabBarBadge: badge } = descriptors[route.key]?.options ?? {};
-        const icon = icons[route.name];
+        const {
+          title: label = route.name,
+          tabBarBadge: badge,
+          tabBarIcon,
+        } = descriptors[route.key]?.options ?? {};
         const active = index === state.index;
         const color = active ? 'link' : 'muted';
 
@@ -35,7 +34,7 @@ export function TabBar({ state, descriptors, navigation, insets, icons }: TabBar
             style={styles.tab}
           >
             <View style={styles.icon}>
-              {icon && <Icon name={icon} size={24} color={color} />}
+              <View aria-hidden>{tabBarIcon?.({ focused: active, color: colors[color], size: 24 })}</View>
               <CountBadge count={Number(badge)} />
             </View>
             <Text

@@ -19,7 +19,7 @@ interface PhotoProps {
 
 /** A thumbnail that opens full screen. */
 export function Photo({ source, label, size = THUMBNAIL_SIZE, wide }: PhotoProps) {
-  const { t } = useTranslation('common');
+  const { t } = useTranslation('kit');
   const styles = useStyles();
   const [enlarged, setEnlarged] = useState(false);
   return (

@@ -20,7 +20,7 @@ export function PhotoViewer({ visible, ...viewer }: ViewerProps & { visible: boo
 }
 
 function Viewer({ source, label, onClose }: ViewerProps) {
-  const { t } = useTranslation('common');
+  const { t } = useTranslation('kit');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [failed, setFailed] = useState(false);

@@ -24,7 +24,7 @@ export function Sheet({ visible, ...panel }: PanelProps & { visible: boolean }) 
 }
 
 function Panel({ title, subtitle, onClose, full, ...body }: PanelProps) {
-  const { t } = useTranslation('common');
+  const { t } = useTranslation('kit');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [translateY] = useState(() => new Animated.Value(RISE));

@@ -29,7 +29,7 @@ type StarsProps = { value: number } & (
 
 /** Shows a rating or, with `onChange`, takes one. */
 export function Stars({ value, label, onChange }: StarsProps) {
-  const { t } = useTranslation('common');
+  const { t } = useTranslation('kit');
   if (!onChange) {
     return (
       <Row gap="xs" accessible role="img" aria-label={t('stars', { count: value })}>

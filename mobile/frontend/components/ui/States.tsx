@@ -48,7 +48,7 @@ interface StateViewProps {
 
 /** Shows the first that applies of loading, error, empty and its children. */
 export function StateView({ loading, error, onRetry, empty, children }: StateViewProps) {
-  const { t } = useTranslation('common');
+  const { t } = useTranslation('kit');
   const { colors } = useTheme();
   if (loading)
     return (

@@ -1,13 +1,10 @@
-export const common = {
+export const kit = {
   appName: 'Quadhop',
   back: 'Back',
   cancel: 'Cancel',
   clear: 'Clear',
   close: 'Close',
-  continue: 'Continue',
-  done: 'Done',
   ok: 'OK',
-  save: 'Save',
   retry: 'Try again',
   notNow: 'Not now',
   loading: 'Loading',
@@ -19,7 +16,6 @@ export const common = {
   withNew: '{{label}}, {{badge}} new',
   stars_one: '{{count}} star',
   stars_other: '{{count}} stars',
-  kilometers: '{{km}} km',
   progress: {
     done: 'Done',
     current: 'In progress',
