@@ -8,6 +8,7 @@ export const kit = {
   retry: 'Try again',
   notNow: 'Not now',
   loading: 'Loading',
+  notificationChannel: 'Orders and jobs',
   loadFailed: 'That didn’t load',
   loadFailedHint: 'Check your connection and try again.',
   showPassword: 'Show password',

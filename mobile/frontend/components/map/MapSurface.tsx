@@ -1,0 +1,110 @@
+import { centerOf, type DeliveryArea, type Point } from '@quadhop/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Column, IconButton } from '@/components/ui';
+import { makeStyles, space } from '@/constants/theme';
+import { useDevice } from '@/context/DeviceContext';
+import type { MapPin, MapSize } from '@/services/tileMap';
+import { fit, gapBetween, isInView, pan, toPoint, toSpot, zoom, type Spot } from './camera';
+import { MapDrawing, type MapPlace } from './MapDrawing';
+import { useMapGestures } from './useMapGestures';
+
+/** A tap this near a place's dot means that place. */
+const SNAP = 14;
+
+export interface MapContent<Place extends MapPlace> {
+  pins: readonly MapPin[];
+  /** Joins the first two pins, and says how far apart they are. */
+  line?: boolean;
+  places?: readonly Place[];
+  area?: DeliveryArea;
+  /** Makes the map pan, zoom and take a tap. */
+  onPick?: (point: Point, place?: Place) => void;
+}
+
+/** The drawing lies over the tile map until its tiles arrive, so pins show even if they never do. */
+export function MapSurface<Place extends MapPlace>({
+  pins,
+  line = false,
+  places = [],
+  area,
+  onPick,
+  size,
+}: MapContent<Place> & { size: MapSize }) {
+  const { t } = useTranslation('kit');
+  const styles = useStyles();
+  const { TileMap } = useDevice();
+  const [tiled, setTiled] = useState(false);
+
+  const fitted = fit(pins.length > 0 || !area ? pins : [centerOf(area), ...places], size);
+  const [steered, steer] = useState(fitted);
+  const camera = onPick ? steered : fitted;
+
+  // A pin may be moved from outside, as by "Use my location", to where the camera isn't looking.
+  const positions = pins.map(({ lat, lng }) => `${lat},${lng}`).join();
+  const [followed, setFollowed] = useState(positions);
+  if (followed !== positions) {
+    setFollowed(positions);
+    if (pins.some((pin) => !isInView(toSpot(pin, camera, size), size))) steer(fitted);
+  }
+
+  function pickAt(spot: Spot) {
+    const reach = (place: Place) => gapBetween(spot, toSpot(place, camera, size));
+    const [place] = places.filter((near) => reach(near) <= SNAP).sort((a, b) => reach(a) - reach(b));
+    onPick?.(place ? { lat: place.lat, lng: place.lng } : toPoint(spot, camera, size), place);
+  }
+
+  const zoomBy = (factor: number) => steer((now) => zoom(now, factor));
+  const gestures = useMapGestures({
+    onTap: pickAt,
+    onDrag: (by) => steer((now) => pan(now, by)),
+    onPinch: zoomBy,
+  });
+  const names = pins.map(({ label }) => label).join(', ');
+
+  return (
+    <>
+      <View
+        accessible
+        role="img"
+        aria-label={names ? t('map.withPins', { pins: names }) : t('map.empty')}
+        style={styles.layer}
+      >
+        {TileMap && (
+          <TileMap
+            pins={pins}
+            line={line}
+            camera={fitted}
+            size={size}
+            onPick={onPick}
+            onLoaded={() => setTiled(true)}
+          />
+        )}
+        {!tiled && (
+          <View {...(onPick && gestures)} style={[styles.layer, styles.drawing]}>
+            <MapDrawing pins={pins} places={places} area={area} line={line} camera={camera} size={size} />
+          </View>
+        )}
+      </View>
+      {onPick && !tiled && (
+        <Column gap="sm" style={styles.controls}>
+          <IconButton icon="plus" label={t('map.zoomIn')} onPress={() => zoomBy(2)} style={styles.control} />
+          <IconButton
+            icon="minus"
+            label={t('map.zoomOut')}
+            onPress={() => zoomBy(0.5)}
+            style={styles.control}
+          />
+        </Column>
+      )}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  layer: { position: 'absolute', inset: 0 },
+  drawing: { backgroundColor: colors.sunken, pointerEvents: 'box-only', userSelect: 'none' },
+  controls: { position: 'absolute', right: space.md, bottom: space.md },
+  control: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border },
+}));
