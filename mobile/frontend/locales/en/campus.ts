@@ -1,0 +1,3 @@
+export const campus = {
+  findCollege: { title: 'Find your college' },
+} as const;

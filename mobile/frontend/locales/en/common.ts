@@ -1,0 +1,41 @@
+export const common = {
+  appName: 'Quadhop',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  continue: 'Continue',
+  done: 'Done',
+  save: 'Save',
+  retry: 'Try again',
+  tabs: { Home: 'Home', Orders: 'Orders', Courier: 'Courier', Earnings: 'Earnings', Profile: 'Profile' },
+  orderType: {
+    dining: 'Dining hall',
+    restaurant: 'Restaurant',
+    kiosk: 'Kiosk pickup',
+    package: 'Package',
+    person_to_person: 'Person to person',
+  },
+  signOut: 'Sign out',
+  offline: {
+    banner: 'You’re offline. Reconnecting…',
+    notLoaded: 'It will load as soon as the connection is back.',
+  },
+  errors: {
+    unreachable: 'We couldn’t reach Quadhop. Check your connection and try again.',
+    unexpected: 'Something went wrong. Try again.',
+  },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Your orders, jobs and drafts are safe.',
+    action: 'Start again',
+  },
+  time: {
+    today: 'Today',
+    yesterday: 'Yesterday',
+    tomorrow: 'Tomorrow',
+    dayAndTime: '{{day}}, {{time}}',
+    justNow: 'Just now',
+    minutesAgo: '{{count}} min ago',
+    hoursAgo: '{{count}} h ago',
+  },
+} as const;

@@ -1,0 +1,4 @@
+export const request = {
+  checkout: { title: 'Checkout' },
+  newRequest: { title: 'New request' },
+} as const;

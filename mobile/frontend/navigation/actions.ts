@@ -1,0 +1,31 @@
+import { NotificationView } from '@quadhop/contract';
+import { CommonActions, StackActions, type NavigationAction } from '@react-navigation/native';
+import type { z } from 'zod';
+import type { TabParams } from './params';
+
+interface Navigation {
+  dispatch(action: NavigationAction): void;
+}
+
+/** Closes the screens above the tabs. `navigate` would stack a second set of tabs on them. */
+export function openTab<Name extends keyof TabParams>(
+  navigation: Navigation,
+  screen: Name,
+  params?: TabParams[Name],
+): void {
+  navigation.dispatch(StackActions.popTo('Tabs', { screen, params }));
+}
+
+export const NotificationTarget = NotificationView.pick({ opens: true, orderId: true });
+
+const ORDER_SCREENS = { order: 'OrderDetail', job: 'Job', chat: 'Chat' } as const;
+
+export function openNotification(
+  navigation: Navigation,
+  { opens, orderId }: z.infer<typeof NotificationTarget>,
+): void {
+  if (opens === 'courier') return openTab(navigation, 'Courier');
+  if (opens === 'earnings') return openTab(navigation, 'Earnings');
+  if (orderId)
+    navigation.dispatch(CommonActions.navigate(ORDER_SCREENS[opens], { id: orderId }, { pop: true }));
+}

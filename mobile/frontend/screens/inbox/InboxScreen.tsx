@@ -1,0 +1,7 @@
+import { useTranslation } from 'react-i18next';
+import { Header, Screen } from '@/components/navigation';
+
+export function InboxScreen() {
+  const { t } = useTranslation('account');
+  return <Screen header={<Header title={t('inbox.title')} back />} />;
+}
