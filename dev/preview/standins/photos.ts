@@ -12,13 +12,13 @@ async function read(key: string) {
 /** The browser's Cache Storage holds blobs across reloads. */
 export const photos: PhotoFiles = {
   async keep(uri) {
-    const key = `${crypto.randomUUID()}.jpg`;
+    const key = crypto.randomUUID();
     const blob = await (await fetch(uri)).blob();
     await (await store()).put(addressOf(key), new Response(blob));
     return key;
   },
   uri: async (key) => URL.createObjectURL(await read(key)),
-  append: async (form, field, key) => form.append(field, await read(key), key),
+  append: async (form, field, key) => form.append(field, await read(key), 'photo.jpg'),
   async remove(key) {
     await (await store()).delete(addressOf(key));
   },

@@ -3,18 +3,19 @@ import { Directory, File, Paths } from 'expo-file-system';
 import type { PhotoFiles } from '@/services/photoFiles';
 
 const folder = () => new Directory(Paths.document, 'photos');
+const fileOf = (key: string) => new File(folder(), `${key}.jpg`);
 
 async function uriOf(key: string) {
-  const file = new File(folder(), key);
+  const file = fileOf(key);
   if (!file.exists) throw new Error(`The photo ${key} is no longer on this phone.`);
   return file.uri;
 }
 
 export const photos: PhotoFiles = {
   async keep(uri) {
-    const key = `${randomUUID()}.jpg`;
+    const key = randomUUID();
     folder().create({ idempotent: true });
-    await new File(uri).copy(new File(folder(), key));
+    await new File(uri).copy(fileOf(key));
     return key;
   },
 
@@ -22,12 +23,12 @@ export const photos: PhotoFiles = {
 
   async append(form, field, key) {
     // React Native's FormData streams a file from such a part; the DOM's types don't know of it.
-    const part = { uri: await uriOf(key), name: key, type: 'image/jpeg' };
+    const part = { uri: await uriOf(key), name: 'photo.jpg', type: 'image/jpeg' };
     form.append(field, part as unknown as Blob);
   },
 
   async remove(key) {
-    const file = new File(folder(), key);
+    const file = fileOf(key);
     if (file.exists) file.delete();
   },
 };

@@ -3,7 +3,7 @@
  * a path, because iOS moves the app's folder with each update.
  */
 export interface PhotoFiles {
-  /** Copies a JPEG out of the system's cache and gives its key. */
+  /** Copies a JPEG out of the system's cache and gives its key: a UUID, which is also its id when uploaded. */
   keep(uri: string): Promise<string>;
   /** An address that expo-image can show. Rejects if the copy is gone. */
   uri(key: string): Promise<string>;

@@ -82,7 +82,7 @@ export function MapSurface<Place extends MapPlace>({
           />
         )}
         {!tiled && (
-          <View {...(onPick && gestures)} style={[styles.layer, styles.drawing]}>
+          <View aria-hidden {...(onPick && gestures)} style={[styles.layer, styles.drawing]}>
             <MapDrawing pins={pins} places={places} area={area} line={line} camera={camera} size={size} />
           </View>
         )}
