@@ -13,11 +13,9 @@ const reasons = {
     'Quadhop uses your location to put a pin where you are and to show the nearest jobs. It never tracks you.',
 };
 
-const {
-  EXPO_PUBLIC_API_URL: apiUrl = '',
-  GOOGLE_MAPS_IOS_KEY: iosMapKey,
-  GOOGLE_MAPS_ANDROID_KEY: androidMapKey,
-} = process.env;
+const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+const iosMapKey = process.env.GOOGLE_MAPS_IOS_KEY;
+const androidMapKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 
 // Expo sets NODE_ENV to production whenever it makes a release bundle.
 if (process.env.NODE_ENV === 'production' && !(apiUrl.startsWith('https://') && URL.canParse(apiUrl))) {

@@ -2,7 +2,9 @@ import type { Point } from '@quadhop/contract';
 import * as Location from 'expo-location';
 import { useCallback, useEffect, useState } from 'react';
 
-const PATIENCE_MS = 8000;
+const PROMPT_MS = 20_000;
+/** Indoors, a phone may never answer. */
+const POSITION_MS = 8000;
 
 type Fix = { source: 'device'; point: Point } | { source: 'denied' | 'unavailable'; point?: undefined };
 
@@ -12,18 +14,18 @@ export interface DevicePosition {
   source: Fix['source'];
 }
 
-/** Indoors, a phone may never answer. */
-function withinPatience<T>(work: Promise<T>) {
+function within<T>(ms: number, work: Promise<T>) {
   return new Promise<T>((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error('The device gave no position in time.')), PATIENCE_MS);
+    const timer = setTimeout(() => reject(new Error('The device gave no position in time.')), ms);
     void work.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 }
 
 async function readFix(permission: () => Promise<{ granted: boolean }>): Promise<Fix> {
   try {
-    if (!(await withinPatience(permission())).granted) return { source: 'denied' };
-    const { coords } = await withinPatience(
+    if (!(await within(PROMPT_MS, permission())).granted) return { source: 'denied' };
+    const { coords } = await within(
+      POSITION_MS,
       Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }),
     );
     return { source: 'device', point: { lat: coords.latitude, lng: coords.longitude } };

@@ -1,4 +1,4 @@
-import { centerOf, distanceMeters, formatDistance, type DeliveryArea, type Point } from '@quadhop/contract';
+import { centerOf, type DeliveryArea, type Point } from '@quadhop/contract';
 import Svg, { Circle, Line, Path, Text } from 'react-native-svg';
 import { fonts, useTheme } from '@/constants/theme';
 import type { MapCamera, MapPin, MapSize } from '@/services/tileMap';
@@ -6,7 +6,10 @@ import { gapBetween, isInView, toSpot, type Spot } from './camera';
 import { keptInside, LABEL_SIZE, labelAt, withoutOverlaps, type Label } from './labels';
 
 const PIN_SIZE = 22;
-const DOT_SIZE = 6;
+const DOT_SIZE = 7;
+const NAME_DROP = 13;
+/** The height that a named place claims, so that its dot is never under another's name. */
+const NAME_ROOM = 40;
 
 export interface MapPlace extends Point {
   name: string;
@@ -16,14 +19,19 @@ interface MapDrawingProps {
   pins: readonly MapPin[];
   places: readonly MapPlace[];
   area?: DeliveryArea;
-  line: boolean;
+  /** Written beside a dotted line between the first two pins. */
+  distance?: string;
   camera: MapCamera;
   size: MapSize;
 }
 
-const squareAt =
-  (side: number) =>
-  ({ x, y }: Spot) => ({ x, y, width: side, height: side });
+/** One path draws hundreds of dots. */
+function Dots({ spots, color, opacity }: { spots: Spot[]; color: string; opacity: number }) {
+  const path = spots.map(({ x, y }) => `M${x.toFixed(1)} ${y.toFixed(1)}h0.1`).join('');
+  return path ? (
+    <Path d={path} stroke={color} strokeOpacity={opacity} strokeWidth={DOT_SIZE} strokeLinecap="round" />
+  ) : null;
+}
 
 /** Beside the middle of a line, clear of it whichever way it runs. */
 function besideLine(from: Spot, to: Spot): Spot {
@@ -35,14 +43,14 @@ function besideLine(from: Spot, to: Spot): Spot {
 }
 
 /** The map without tiles: the campus's boundary and places, and the pins. */
-export function MapDrawing({ pins, places, area, line, camera, size }: MapDrawingProps) {
+export function MapDrawing({ pins, places, area, distance, camera, size }: MapDrawingProps) {
   const { colors, tones } = useTheme();
   const placed = <T extends Point>(point: T) => ({ ...point, ...toSpot(point, camera, size) });
 
   const marks = pins.map(placed);
   const dots = places.map(placed).filter((dot) => isInView(dot, size));
   const middle = area && placed(centerOf(area));
-  const [from, to] = line ? marks : [];
+  const [from, to] = distance ? marks : [];
 
   const pinLabels = marks
     .filter((mark) => isInView(mark, size))
@@ -50,16 +58,14 @@ export function MapDrawing({ pins, places, area, line, camera, size }: MapDrawin
       const above = from && to && mark === (from.y < to.y ? from : to);
       return keptInside(labelAt(mark.label, { x: mark.x, y: mark.y + (above ? -PIN_SIZE : PIN_SIZE) }), size);
     });
-  const taken = [...pinLabels, ...marks.map(squareAt(PIN_SIZE))];
-  const distance =
-    from && to
-      ? withoutOverlaps([labelAt(formatDistance(distanceMeters(from, to)), besideLine(from, to))], taken)
-      : [];
+  const taken = [...pinLabels, ...marks.map(({ x, y }) => ({ x, y, width: PIN_SIZE, height: PIN_SIZE }))];
+  const lineLabels =
+    from && to && distance ? withoutOverlaps([labelAt(distance, besideLine(from, to))], taken) : [];
   const placeLabels = withoutOverlaps(
     dots
-      .map(({ name, x, y }) => labelAt(name, { x, y: y + 13 }))
+      .map(({ name, x, y }) => ({ ...labelAt(name, { x, y: y + NAME_DROP }), height: NAME_ROOM }))
       .filter((label) => keptInside(label, size).x === label.x),
-    [...taken, ...distance, ...dots.map(squareAt(1))],
+    [...taken, ...lineLabels],
   );
 
   const write = (labels: Label[], fill: string, fontFamily: string) =>
@@ -96,15 +102,12 @@ export function MapDrawing({ pins, places, area, line, camera, size }: MapDrawin
           strokeWidth={1.5}
         />
       )}
-      {dots.length > 0 && (
-        <Path
-          d={dots.map(({ x, y }) => `M${x.toFixed(1)} ${y.toFixed(1)}h0.1`).join('')}
-          stroke={colors.muted}
-          strokeOpacity={0.6}
-          strokeWidth={DOT_SIZE}
-          strokeLinecap="round"
-        />
-      )}
+      <Dots spots={dots} color={colors.muted} opacity={0.25} />
+      <Dots
+        spots={placeLabels.map(({ x, y }) => ({ x, y: y - NAME_DROP }))}
+        color={colors.link}
+        opacity={1}
+      />
       {write(placeLabels, tones.neutral.text, fonts.regular)}
       {from && to && (
         <Line
@@ -121,7 +124,7 @@ export function MapDrawing({ pins, places, area, line, camera, size }: MapDrawin
       {marks.map(({ kind, x, y }, index) => (
         <Circle key={index} cx={x} cy={y} r={9} strokeWidth={5} {...pinLooks[kind]} />
       ))}
-      {write(distance, tones.neutral.text, fonts.semibold)}
+      {write(lineLabels, tones.neutral.text, fonts.semibold)}
       {write(pinLabels, colors.text, fonts.semibold)}
     </Svg>
   );

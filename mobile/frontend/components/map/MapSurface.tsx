@@ -1,12 +1,12 @@
-import { centerOf, type DeliveryArea, type Point } from '@quadhop/contract';
-import { useState } from 'react';
+import { centerOf, distanceMeters, formatDistance, type DeliveryArea, type Point } from '@quadhop/contract';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Column, IconButton } from '@/components/ui';
+import { Badge, Column, IconButton } from '@/components/ui';
 import { makeStyles, space } from '@/constants/theme';
 import { useDevice } from '@/context/DeviceContext';
 import type { MapPin, MapSize } from '@/services/tileMap';
-import { fit, gapBetween, isInView, pan, toPoint, toSpot, zoom, type Spot } from './camera';
+import { fit, gapBetween, heartOf, isInView, pan, toPoint, toSpot, zoom, type Spot } from './camera';
 import { MapDrawing, type MapPlace } from './MapDrawing';
 import { useMapGestures } from './useMapGestures';
 
@@ -37,7 +37,8 @@ export function MapSurface<Place extends MapPlace>({
   const { TileMap } = useDevice();
   const [tiled, setTiled] = useState(false);
 
-  const fitted = fit(pins.length > 0 || !area ? pins : [centerOf(area), ...places], size);
+  const heart = useMemo(() => (area ? heartOf(centerOf(area), places) : []), [area, places]);
+  const fitted = fit(pins.length > 0 ? pins : heart, size);
   const [steered, steer] = useState(fitted);
   const camera = onPick ? steered : fitted;
 
@@ -61,6 +62,8 @@ export function MapSurface<Place extends MapPlace>({
     onDrag: (by) => steer((now) => pan(now, by)),
     onPinch: zoomBy,
   });
+  const [from, to] = line ? pins : [];
+  const distance = from && to && formatDistance(distanceMeters(from, to));
   const names = pins.map(({ label }) => label).join(', ');
 
   return (
@@ -83,10 +86,22 @@ export function MapSurface<Place extends MapPlace>({
         )}
         {!tiled && (
           <View aria-hidden {...(onPick && gestures)} style={[styles.layer, styles.drawing]}>
-            <MapDrawing pins={pins} places={places} area={area} line={line} camera={camera} size={size} />
+            <MapDrawing
+              pins={pins}
+              places={places}
+              area={area}
+              distance={distance}
+              camera={camera}
+              size={size}
+            />
           </View>
         )}
       </View>
+      {tiled && distance && (
+        <View style={styles.distance}>
+          <Badge label={distance} />
+        </View>
+      )}
       {onPick && !tiled && (
         <Column gap="sm" style={styles.controls}>
           <IconButton icon="plus" label={t('map.zoomIn')} onPress={() => zoomBy(2)} style={styles.control} />
@@ -105,6 +120,8 @@ export function MapSurface<Place extends MapPlace>({
 const useStyles = makeStyles(({ colors }) => ({
   layer: { position: 'absolute', inset: 0 },
   drawing: { backgroundColor: colors.sunken, pointerEvents: 'box-only', userSelect: 'none' },
+  // At the top, clear of Google's attribution.
+  distance: { position: 'absolute', top: space.sm, right: space.sm },
   controls: { position: 'absolute', right: space.md, bottom: space.md },
   control: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border },
 }));

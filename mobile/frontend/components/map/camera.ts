@@ -1,4 +1,4 @@
-import type { Point } from '@quadhop/contract';
+import { distanceMeters, type Point } from '@quadhop/contract';
 import type { MapCamera, MapSize } from '@/services/tileMap';
 
 const METERS_PER_DEGREE = 111_195;
@@ -58,6 +58,12 @@ export function fit(points: readonly Point[], size: MapSize): MapCamera {
   const across = span(lngs) / perMeter.lng / room(size.width, MARGIN.x);
   const down = span(lats) / perMeter.lat / room(size.height, MARGIN.y);
   return { center, metersPerPoint: Math.max(STREET_LEVEL, across, down) };
+}
+
+/** The centre and the four fifths of the places nearest to it: a far-off farm shouldn't shrink the quad. */
+export function heartOf(center: Point, places: readonly Point[]): Point[] {
+  const byDistance = [...places].sort((a, b) => distanceMeters(center, a) - distanceMeters(center, b));
+  return [center, ...byDistance.slice(0, Math.ceil(places.length * 0.8))];
 }
 
 export const isInView = ({ x, y }: Spot, size: MapSize) =>

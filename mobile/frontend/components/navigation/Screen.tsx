@@ -1,24 +1,21 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { createContext, use, type ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Body, type BodyProps } from '@/components/ui/Body';
 import { makeStyles } from '@/constants/theme';
-
-/** What every screen shows under its header, such as the offline banner. */
-export const ScreenBannerContext = createContext<ReactNode>(null);
+import { OfflineBanner } from './OfflineBanner';
 
 export function Screen({ header, ...body }: BodyProps & { header: ReactNode }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const banner = use(ScreenBannerContext);
   const aboveTabs = use(BottomTabBarHeightContext) !== undefined;
   const bottomInset = aboveTabs ? 0 : insets.bottom;
   return (
     // Edge-to-edge Android no longer resizes the window for the keyboard, so both platforms pad.
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={styles.page}>
       {header}
-      {banner}
+      <OfflineBanner />
       <Body {...body} bottomInset={bottomInset} />
     </KeyboardAvoidingView>
   );

@@ -1,3 +1,3 @@
 export { Header } from './Header';
-export { Screen, ScreenBannerContext } from './Screen';
+export { Screen } from './Screen';
 export { TabBar } from './TabBar';

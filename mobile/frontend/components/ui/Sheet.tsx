@@ -94,5 +94,5 @@ const useStyles = makeStyles(({ colors, dark }) => ({
     backgroundColor: dark ? colors.surface : colors.page,
   },
   full: { flex: 1 },
-  bar: { paddingTop: space.md, paddingLeft: space.lg, paddingRight: space.sm },
+  bar: { paddingTop: space.md, paddingBottom: space.xs, paddingLeft: space.lg, paddingRight: space.sm },
 }));
