@@ -24,6 +24,9 @@ const table = {
 
 type Table = typeof table;
 export type EndpointName = keyof Table;
+export type PublicEndpointName = {
+  [N in EndpointName]: Table[N] extends { public: true } ? N : never;
+}[EndpointName];
 
 /** Types the server's routes and the app's client, and generates the OpenAPI file. */
 export const endpoints: Record<EndpointName, Endpoint> = table;

@@ -30,3 +30,6 @@ export function estimateTimes(trip: Trip, now: Instant): { pickupAt: Date; dropo
 
 export const stallDeadline = (movedAt: Instant, readyAt: Instant | null): Date =>
   after(Math.max(toMillis(movedAt), toMillis(readyAt ?? 0)), WINDOWS.stall);
+
+export const isTooFarAhead = (readyAt: Instant, now: Instant): boolean =>
+  toMillis(readyAt) - toMillis(now) > WINDOWS.readyAhead;

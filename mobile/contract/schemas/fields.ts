@@ -5,7 +5,6 @@ import { parsePhone } from '../rules/people';
 
 // Control characters other than tabs and line breaks, and halves of a surrogate pair: PostgreSQL
 // refuses or alters some, and terminals obey the rest.
-// eslint-disable-next-line no-control-regex
 const UNSTORABLE = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\u007f-\u009f\ud800-\udfff]/u;
 
 /** Trimmed text that may span lines. With `missing`, it may not be empty. */

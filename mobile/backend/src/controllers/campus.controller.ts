@@ -1,0 +1,3 @@
+import type { Controllers } from './controller';
+
+export const campusController = {} satisfies Partial<Controllers>;

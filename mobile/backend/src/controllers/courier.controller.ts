@@ -1,0 +1,3 @@
+import type { Controllers } from './controller';
+
+export const courierController = {} satisfies Partial<Controllers>;

@@ -1,0 +1,3 @@
+import type { Controllers } from './controller';
+
+export const handoffController = {} satisfies Partial<Controllers>;

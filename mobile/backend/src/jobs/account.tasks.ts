@@ -1,0 +1,4 @@
+export const accountTasks = {};
+
+/** Run every minute. */
+export const accountSweeps: (() => Promise<void>)[] = [];

@@ -1,0 +1,75 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
+import pg from 'pg';
+import { QueryTypes, Sequelize, Transaction } from 'sequelize';
+import { log } from '../log';
+import { attachModels } from './define';
+
+// Counts, sums and sequence numbers all fit a JavaScript number.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+// Every query inside `transaction` joins it without being told.
+const scope = new AsyncLocalStorage<Map<string, unknown>>();
+Sequelize.useCLS({
+  run: (work: () => void) => scope.run(new Map(), work),
+  bind: AsyncLocalStorage.bind,
+  get: (key: string) => scope.getStore()?.get(key),
+  set: (key: string, value: unknown) => scope.getStore()?.set(key, value),
+});
+
+let sequelize: Sequelize | undefined;
+
+export function connect(url: string): Sequelize {
+  sequelize = new Sequelize(url, { dialectModule: pg, logging: false, pool: { max: 10, acquire: 10_000 } });
+  attachModels(sequelize);
+  return sequelize;
+}
+
+export function database(): Sequelize {
+  if (!sequelize) throw new Error('The database is not connected');
+  return sequelize;
+}
+
+/** A pool for a library that speaks to `pg` itself. A dropped connection must not end the process. */
+export function createPool(url: string, max: number): pg.Pool {
+  const warn = (err: Error) => log.warn({ err }, 'A database connection dropped');
+  return new pg.Pool({ connectionString: url, max })
+    .on('error', warn)
+    .on('connect', (client) => client.on('error', warn));
+}
+
+/** For hot paths and set operations. Everything else goes through the models. */
+export const sql = <Row extends object>(text: string, ...bind: unknown[]): Promise<Row[]> =>
+  database().query<Row>(text, { bind, type: QueryTypes.SELECT });
+
+type Effect = () => void;
+const pendingEffects = () => scope.getStore()?.get('effects') as Effect[] | undefined;
+
+/** Runs `work` in a READ COMMITTED transaction, or in the one already under way. */
+export async function transaction<T>(work: () => Promise<T>): Promise<T> {
+  if (pendingEffects()) return work();
+  const effects: Effect[] = [];
+  const result = await database().transaction(() => {
+    scope.getStore()?.set('effects', effects);
+    return work();
+  });
+  for (const effect of effects) effect();
+  return result;
+}
+
+/** Sequelize's own hook of this name also fires when the commit fails. */
+export function afterCommit(effect: Effect): void {
+  const effects = pendingEffects();
+  if (effects) effects.push(effect);
+  else effect();
+}
+
+/**
+ * The row lock that services take, always a user's before an order's.
+ * Unlike FOR UPDATE, it lets other transactions insert rows that refer to the locked one.
+ */
+export const LOCKED = { lock: Transaction.LOCK.NO_KEY_UPDATE };
+
+/** Holds a lock on something that has no row, until the transaction ends. */
+export async function lockName(name: string): Promise<void> {
+  await sql('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', name);
+}

@@ -1,0 +1,31 @@
+import type { CampusView, College } from '@quadhop/contract';
+import type { Campus } from '../models';
+
+export const presentCollege = ({
+  id,
+  name,
+  aliases,
+  city,
+  state,
+  domains,
+  size,
+  active,
+}: Campus): College => ({
+  id,
+  name,
+  aliases,
+  city,
+  state,
+  domains,
+  size,
+  active,
+});
+
+export const presentCampus = (campus: Campus): CampusView => ({
+  ...presentCollege(campus),
+  emailDomain: campus.emailDomain,
+  centerLat: campus.centerLat,
+  centerLng: campus.centerLng,
+  radiusKm: campus.radiusKm,
+  timeZone: campus.timeZone ?? 'UTC',
+});

@@ -1,0 +1,23 @@
+import { Refusal } from '@quadhop/contract';
+import { Campus, Debt, LOCKED, User, WaitlistEntry } from '../../models';
+
+/** Locks anyone's row, deleted or not. A transaction locks at most one user. */
+export const lockUser = (id: string): Promise<User> => User.findByPk(id, { ...LOCKED, rejectOnEmpty: true });
+
+/** Locks the caller's row, and refuses if a deletion got there first. */
+export async function lockSelf(viewer: { id: string }): Promise<User> {
+  const user = await lockUser(viewer.id);
+  if (user.deletedAt) throw new Refusal('signed_out');
+  return user;
+}
+
+export async function readAccount(userId: string) {
+  const [user, debts, waitlist] = await Promise.all([
+    User.findByPk(userId, { raw: true, rejectOnEmpty: true }),
+    Debt.findAll({ where: { userId, settledAt: null }, order: ['seq'], raw: true }),
+    WaitlistEntry.findAll({ where: { userId }, raw: true }),
+  ]);
+  const campus = user.campusId ? await Campus.findByPk(user.campusId, { raw: true }) : null;
+  return { user, campus, debts, waitlist };
+}
+export type Account = Awaited<ReturnType<typeof readAccount>>;

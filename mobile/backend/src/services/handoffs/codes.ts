@@ -1,0 +1,63 @@
+import {
+  LIMITS,
+  PARTIES,
+  Refusal,
+  type EventDetails,
+  type HandoffProof,
+  type Party,
+} from '@quadhop/contract';
+import { Handoff, type Order } from '../../models';
+import { notify } from '../notifications/notify';
+import { randomDigits } from '../secrets';
+import { newLink } from './links';
+
+const newCode = (order: Order) => (order.useCodes ? randomDigits(LIMITS.handoffCodeDigits) : null);
+
+export const triesLeft = (wrongTries: string[]): number => LIMITS.handoffCodeTries - wrongTries.length;
+
+export async function createHandoffs(order: Order): Promise<void> {
+  await Handoff.bulkCreate(
+    PARTIES.map((party) => ({ orderId: order.id, party, code: newCode(order), ...newLink() })),
+  );
+}
+
+/** The courier has seen the sender's first code, so bringing the item back needs another. */
+export async function prepareReturn(order: Order): Promise<void> {
+  await Handoff.update(
+    { code: newCode(order), wrongTries: [], presence: null },
+    { where: { orderId: order.id, party: 'sender' } },
+  );
+}
+
+/** Each courier gets their own five tries. */
+export async function resetTries(order: Order): Promise<void> {
+  if (order.useCodes) await Handoff.update({ wrongTries: [] }, { where: { orderId: order.id } });
+}
+
+/**
+ * Checks a hand-off on a locked order, and gives what its event should record.
+ * A wrong code's refusal is returned, not thrown: its transaction has to commit the spent try.
+ */
+export async function checkHandoff(
+  order: Order,
+  party: Party,
+  { key, proof }: { key: string; proof?: HandoffProof },
+): Promise<EventDetails | Refusal> {
+  if (!order.useCodes) return {};
+  if (!proof) throw new Refusal('code_required');
+  const handoff = await Handoff.findOne({ where: { orderId: order.id, party }, rejectOnEmpty: true });
+
+  if ('noCodeReason' in proof) {
+    await notify(order.ordererId, 'no_code', { order });
+  } else if (triesLeft(handoff.wrongTries) === 0) {
+    throw new Refusal('code_locked');
+  } else if (proof.code !== handoff.code) {
+    const wrongTries = [...new Set(handoff.wrongTries).add(`${key}:${proof.code}`)];
+    await handoff.update({ wrongTries });
+    return new Refusal('wrong_code', { triesLeft: triesLeft(wrongTries) });
+  }
+  await handoff.update({ code: null });
+  return 'code' in proof
+    ? { party, byCode: true }
+    : { party, byCode: false, noCodeReason: proof.noCodeReason };
+}

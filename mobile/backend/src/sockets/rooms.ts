@@ -1,0 +1,11 @@
+import type { User } from '../models';
+
+export const userRoom = (userId: string) => `user:${userId}`;
+export const sessionRoom = (sessionId: string) => `session:${sessionId}`;
+export const campusRoom = (campusId: string) => `couriers:${campusId}`;
+
+export type Member = Pick<User, 'id' | 'campusId' | 'courierStatus' | 'onDuty'>;
+
+/** Only an approved courier who is switched on hears of open jobs. */
+export const courierRoomOf = (user: Member): string | null =>
+  user.campusId && user.courierStatus === 'approved' && user.onDuty ? campusRoom(user.campusId) : null;
