@@ -77,12 +77,12 @@ export function DialogProvider({ children }: { children: ReactNode }) {
   );
 }
 
-/** For a modal: gives the dialog to draw while this modal is the topmost. */
+/** For a modal: whether another covers it, and the dialog to draw while none does. */
 export function useDialogLayer() {
   const id = useId();
   const { dialog, top, enter } = use(LayersContext);
   useEffect(() => enter?.(id), [enter, id]);
-  return top === id ? dialog : undefined;
+  return top === id ? { dialog, covered: false } : { covered: !!top };
 }
 
 export function DialogLayer({ dialog, children }: { dialog?: DialogProps; children: ReactNode }) {

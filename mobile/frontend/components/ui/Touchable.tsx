@@ -13,7 +13,7 @@ export function Touchable({ style, disabled, onPress, ...rest }: TouchableProps)
       role="button"
       {...rest}
       disabled={disabled}
-      onPress={() => onPress?.()}
+      onPress={() => void onPress?.()}
       style={({ pressed }) => [styles.target, disabled && styles.disabled, style, pressed && styles.pressed]}
     />
   );
