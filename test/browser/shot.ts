@@ -13,7 +13,7 @@ const ANIMATION_MS = 400;
 async function save(page: Page, name: string) {
   await page.waitForTimeout(ANIMATION_MS);
   const path = fileURLToPath(new URL(`../../screenshots/${name}.png`, import.meta.url));
-  await page.screenshot({ path, animations: 'disabled' });
+  await page.screenshot({ path, animations: 'disabled', style: '.stand-in-note { display: none }' });
 }
 
 async function seriousFindings(page: Page) {

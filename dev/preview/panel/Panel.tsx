@@ -1,3 +1,4 @@
+import { tokens } from '../standins/tokens';
 import { usePanel } from './usePanel';
 
 interface Props {
@@ -11,7 +12,7 @@ export function Panel({ url, onSignedIn, onTestPush }: Props) {
 
   async function signIn(email: string) {
     const { token } = await actions.signIn({ email });
-    sessionStorage.setItem('quadhop.session', token);
+    await tokens.set(token);
     onSignedIn();
   }
 
