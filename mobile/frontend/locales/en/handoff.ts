@@ -1,1 +1,36 @@
-export const handoff = {} as const;
+export const handoff = {
+  party: { sender: 'The sender', recipient: 'The recipient' },
+  route: {
+    sender: 'You to {{recipient}}',
+    recipient: '{{sender}} to you',
+    neither: '{{sender}} to {{recipient}}',
+  },
+  presence: {
+    here: '{{name}} is there and waiting',
+    hereEarlier: '{{name}} was there at {{time}}',
+    coming: '{{name}} expects to be there at {{time}}',
+    withNote: '{{words}}: “{{note}}”',
+  },
+  proof: {
+    code: 'Hand-off code',
+    hint: '{{name}} has {{digits}} digits and a QR code on their phone.',
+    freshHint: '{{name}} has a new code for the return.',
+    triesLeft_one: '1 try left',
+    triesLeft_other: '{{count}} tries left',
+    scan: 'Scan it',
+    scanTitle: 'Scan their code',
+    scanHint: 'Point the camera at the QR code on their phone',
+    notOurs: 'That isn’t a Quadhop code. Try again, or type the digits.',
+    noCode: 'No code?',
+    why: 'Why is there no code?',
+    whyHint: 'You can still go on. The orderer is told your reason.',
+    locked: 'No tries left. Choose a reason to go on without the code.',
+    useCode: 'Enter the code instead',
+  },
+  noCodeReason: {
+    no_link: 'They never got the link',
+    no_phone: 'They have no phone with them',
+    code_refused: 'Their code did not work',
+    someone_else: 'Someone else came for them',
+  },
+} as const;

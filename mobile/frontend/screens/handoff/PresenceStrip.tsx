@@ -1,0 +1,49 @@
+import {
+  after,
+  hasPassed,
+  isExpected,
+  MINUTE,
+  presenceTime,
+  type OrderCore,
+  type Party,
+  type Presence,
+} from '@quadhop/contract';
+import { useTranslation } from 'react-i18next';
+import { Strip } from '@/components/ui';
+import { useNow } from '@/hooks/useNow';
+import { formatTime } from '@/services/time';
+import { handoffOf, nameOf } from './people';
+
+/** After this long, "I'm here" no longer means that they still are. */
+const STILL_THERE = 15 * MINUTE;
+
+interface PresenceStripProps {
+  order: OrderCore & { handoffs: { party: Party; presence: Presence | null }[] };
+  /** By default, whoever the courier meets next. */
+  party?: Party;
+}
+
+/** What a sender or recipient last told the courier. */
+export function PresenceStrip({
+  order,
+  party = order.status === 'picked_up' ? 'recipient' : 'sender',
+}: PresenceStripProps) {
+  const { t } = useTranslation('handoff');
+  const now = useNow();
+  const presence = handoffOf(order, party)?.presence;
+  if (!presence || !isExpected(order, party)) return null;
+
+  const arrived = hasPassed(after(presence.at, STILL_THERE), now) ? 'hereEarlier' : 'here';
+  const state = presence.inMinutes > 0 ? 'coming' : arrived;
+  const words = t(`presence.${state}`, {
+    name: nameOf(order, party),
+    time: formatTime(presenceTime(presence)),
+  });
+  return (
+    <Strip
+      tone={state === 'here' ? 'success' : 'info'}
+      icon={state === 'coming' ? 'clock' : 'user-check'}
+      text={presence.note ? t('presence.withNote', { words, note: presence.note }) : words}
+    />
+  );
+}
