@@ -2,6 +2,8 @@ import {
   after,
   CURRENCY,
   defaultIfAbsent,
+  ERRORS,
+  isInsideArea,
   quoteTrip,
   Refusal,
   totalHold,
@@ -57,7 +59,11 @@ function tripOf(input: Input<'quote'>, caller: Caller) {
   const pickup = spotOf(input.pickup, caller);
   const dropoff = spotOf(input.dropoff, caller);
   const quote = quoteTrip(campus, pickup, dropoff);
-  if (!quote) throw new Refusal('outside_area');
+  if (!quote) {
+    const outside = Object.entries({ pickup, dropoff }).filter(([, spot]) => !isInsideArea(campus, spot));
+    const fields = Object.fromEntries(outside.map(([end]) => [end, ERRORS.outside_area[1]]));
+    throw new Refusal('outside_area', { fields });
+  }
   return { pickup, dropoff, ...quote };
 }
 

@@ -19,8 +19,8 @@ const COURIER: Partial<Me> = {
 };
 
 /**
- * The main routes in memory, for the app's tests. Payments always succeed, and there are no hand-off codes,
- * cost approvals, give-backs or unread counts. test/conformance holds it to the real server's answers.
+ * The main routes in memory, for the app's tests. Payments always succeed, and there are no hand-off codes
+ * or links, cost approvals, give-backs or unread counts. test/conformance holds it to the real server.
  */
 export function createFakeServer() {
   const world = new World();

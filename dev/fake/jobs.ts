@@ -40,7 +40,7 @@ export const jobRoutes: Routes = {
         ending: view.status === 'delivered' ? 'delivered' : 'cancelled',
         endedAt: view.endedAt ?? now(),
         canRate: view.status === 'delivered' && !stars.has(caller.user),
-        claim: null,
+        claim: view.status === 'cancelled' && hasItemCost(view.type) ? 'possible' : null,
       })),
 
   getJob: ({ id }, caller) => jobView(jobOf(id, caller)),
@@ -64,7 +64,7 @@ export const jobRoutes: Routes = {
     move(caller.world, job, 'picked_up', 'courier');
     view.attachments.push(...photos);
     view.pickedUpAt = tappedAt ?? now();
-    view.itemCostActualCents = itemCostActualCents ?? view.itemCostEstimateCents;
+    if (bought) view.itemCostActualCents = itemCostActualCents ?? view.itemCostEstimateCents;
     return jobView(job);
   },
 
@@ -73,7 +73,7 @@ export const jobRoutes: Routes = {
     const { view } = job;
     if (costStanding(view, now()) !== 'clear') throw new Refusal('cost_unapproved');
     const photo = attachment(caller.user, photoId, 'dropoff', true);
-    move(caller.world, job, 'delivered', 'courier');
+    move(caller.world, job, 'delivered', 'courier', { outcome });
     view.attachments.push(photo);
     view.deliveredAt = tappedAt ?? now();
     view.outcome = outcome;

@@ -6,8 +6,10 @@ import {
   Refusal,
   type Actor,
   type AttachmentKind,
+  type EventDetails,
   type OrderStatus,
 } from '@quadhop/contract';
+import { randomUUID } from 'node:crypto';
 import { jobCard } from './views';
 import { now, type Order, type User, type World } from './world';
 
@@ -22,10 +24,16 @@ export function announce(world: World, order: Order) {
   }
 }
 
-export function move(world: World, order: Order, to: Exclude<OrderStatus, 'open'>, actor: Actor) {
+export function move(
+  world: World,
+  order: Order,
+  to: Exclude<OrderStatus, 'open'>,
+  actor: Actor,
+  details: EventDetails = {},
+) {
   if (!canMove(order.view.status, to, actor)) throw new Refusal('wrong_status');
   order.view.status = to;
-  order.view.events.push({ kind: to, actor, at: now() });
+  order.view.events.push({ ...details, kind: to, actor, at: now() });
   announce(world, order);
 }
 
@@ -50,5 +58,5 @@ export function expireOverdue(world: World) {
 
 export function attachment(owner: User, id: string, kind: AttachmentKind, byCourier: boolean) {
   if (!owner.photoIds.has(id)) throw new Refusal('photo_missing');
-  return { id, kind, url: pathTo('getPhoto', id), byCourier, createdAt: now() };
+  return { id: randomUUID(), kind, url: pathTo('getPhoto', id), byCourier, createdAt: now() };
 }

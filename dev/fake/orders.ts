@@ -42,7 +42,7 @@ export const orderRoutes: Routes = {
     if (!canMove(order.view.status, 'cancelled', 'orderer')) throw new Refusal('wrong_status');
     const { captureCents, feeShareCents } = settleCancel(order.view);
     if (captureCents !== chargeCents) throw new Refusal('amount_changed', { amountCents: captureCents });
-    move(caller.world, order, 'cancelled', 'orderer');
+    move(caller.world, order, 'cancelled', 'orderer', { amountCents: captureCents });
     order.view.cancelReason = reason || null;
     charge(order, { feeCents: captureCents });
     earn(caller.world, order, 'cancel', { feeShareCents });
@@ -81,6 +81,8 @@ export const orderRoutes: Routes = {
       sharedOrder(id, caller).messages.map((message) => messageFor(caller.user, message)),
       page,
     ),
+
+  readMessages: () => DONE,
 
   sendMessage({ id, key, body }, caller) {
     const order = sharedOrder(id, caller);

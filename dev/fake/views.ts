@@ -50,7 +50,8 @@ export const jobCard = ({ view }: Order): JobCard => ({
 
 export function jobView({ view, orderer, courier, stars }: Order): JobView {
   const myStars = (courier && stars.get(courier)) ?? null;
-  const job = { ...view, payoutCents: payoutOf(view), handoffs: [], myStars };
+  const events = view.events.filter(({ kind }) => kind !== 'placed');
+  const job = { ...view, events, payoutCents: payoutOf(view), handoffs: [], myStars };
   if (isHeld(view.status)) return { ...job, orderer: { ...person(orderer), phone: orderer.me.phone } };
   const { description, ...trip } = publicParts(view);
   return {
@@ -59,6 +60,7 @@ export function jobView({ view, orderer, courier, stars }: Order): JobView {
     description: description ?? '',
     orderer: null,
     note: null,
+    cancelReason: null,
     senderName: null,
     senderPhone: null,
     recipientName: null,

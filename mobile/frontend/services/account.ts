@@ -5,7 +5,7 @@ import { noticingOffline } from './connection';
 import type { PhotoFiles } from './photoFiles';
 import { openAccountCache } from './queryCache';
 import { queryKey } from './queryKeys';
-import { slotStorage, storageArea, type SlotStorage } from './storage';
+import { storageArea, type SlotStorage } from './storage';
 
 export type Ending = 'expired' | 'signed_out' | 'deleted';
 
@@ -24,13 +24,13 @@ const UUID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 interface Opening {
   id: string;
   server: SignedInBackend;
+  storage: SlotStorage;
   photos: PhotoFiles;
   onExpired(): void;
 }
 
-export async function openAccount({ id, server, photos, onExpired }: Opening): Promise<Account> {
+export async function openAccount({ id, server, storage, photos, onExpired }: Opening): Promise<Account> {
   const cacheArea = storageArea(`cache:${id}`);
-  const workArea = storageArea(`work:${id}`);
   const { queries, stop } = await openAccountCache(cacheArea);
 
   function showMe(me: Me) {
@@ -58,9 +58,9 @@ export async function openAccount({ id, server, photos, onExpired }: Opening): P
     await cacheArea.wipe();
     if (ending === 'signed_out') return;
     // Any id in a draft or the queue may be a kept photo's key.
-    const ids = (await workArea.wipe()).flatMap((text) => text.match(UUID) ?? []);
+    const ids = (await storage.wipe()).flatMap((text) => text.match(UUID) ?? []);
     await Promise.allSettled(ids.map((key) => photos.remove(key)));
   }
 
-  return { ...server, id, call, queries, storage: slotStorage(workArea), close };
+  return { ...server, id, call, queries, storage, close };
 }

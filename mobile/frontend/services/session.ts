@@ -45,6 +45,8 @@ interface SignIn {
 
 export function createSession(device: Device, backend: Backend): Session {
   const { get, set, subscribe } = observable<SessionState>({ status: 'starting' });
+  // Kept from one sign-in to the next, so that a late save from the first cannot undo the second's.
+  const work = new Map<string, SlotStorage>();
   let current: SignIn | null = null;
 
   const showSignedOut = (ending: Ending | null) =>
@@ -64,9 +66,12 @@ export function createSession(device: Device, backend: Backend): Session {
   }
 
   async function open(signIn: SignIn, id: string) {
+    const storage = work.get(id) ?? slotStorage(storageArea(`work:${id}`));
+    work.set(id, storage);
     signIn.account ??= await openAccount({
       id,
       server: backend.withToken(signIn.token),
+      storage,
       photos: device.photos,
       // A late answer to an earlier sign-in must not end this one.
       onExpired: () => signIn === current && void end(signIn, 'expired'),

@@ -76,11 +76,13 @@ function openSlot<T>(area: StorageArea, slot: Slot<T>): Stored<T> {
 export interface SlotStorage {
   /** Everyone who opens a slot shares one value. */
   open<T>(slot: Slot<T>): Stored<T>;
+  wipe: StorageArea['wipe'];
 }
 
 export function slotStorage(area: StorageArea): SlotStorage {
   const opened = new Map<string, unknown>();
   return {
+    wipe: area.wipe,
     open<T>(slot: Slot<T>) {
       if (!opened.has(slot.name)) opened.set(slot.name, openSlot(area, slot));
       return opened.get(slot.name) as Stored<T>;
