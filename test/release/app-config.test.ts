@@ -9,7 +9,7 @@ const SLOW = 120_000;
 const app = join(import.meta.dirname, '../../mobile/frontend');
 const cli = createRequire(import.meta.url).resolve('expo/bin/cli');
 
-async function introspect(settings) {
+function expo(args, settings) {
   const env = {
     PATH: process.env.PATH,
     EXPO_OFFLINE: '1',
@@ -17,11 +17,11 @@ async function introspect(settings) {
     EXPO_NO_DOTENV: '1',
     ...settings,
   };
-  const { stdout } = await promisify(execFile)(
-    process.execPath,
-    [cli, 'config', '--type', 'introspect', '--json'],
-    { cwd: app, env },
-  );
+  return promisify(execFile)(process.execPath, [cli, ...args], { cwd: app, env, timeout: SLOW });
+}
+
+async function introspect(settings) {
+  const { stdout } = await expo(['config', '--type', 'introspect', '--json'], settings);
   const config = JSON.parse(stdout);
   const { ios, android } = config._internal.modResults;
   return { config, plist: ios.infoPlist, manifest: android.manifest.manifest };
@@ -100,8 +100,10 @@ describe('a release of the app', { timeout: SLOW }, () => {
   });
 
   test.each(['', 'http://quadhop.example'])('is refused with the API address "%s"', async (address) => {
-    await expect(introspect({ NODE_ENV: 'production', EXPO_PUBLIC_API_URL: address })).rejects.toThrow(
-      /needs EXPO_PUBLIC_API_URL to be the https address/,
-    );
+    await expect(
+      expo(['export', '--platform', 'ios', '--output-dir', '.cache/refused'], {
+        EXPO_PUBLIC_API_URL: address,
+      }),
+    ).rejects.toThrow(/needs EXPO_PUBLIC_API_URL to be the https address/);
   });
 });
