@@ -1,6 +1,7 @@
 export * from './endpoints';
 export * from './errors';
 export * from './live';
+export * from './rules/application';
 export * from './rules/email';
 export * from './rules/eta';
 export * from './rules/geo';

@@ -9,6 +9,7 @@ export const LIMITS = {
   activeOrders: 10,
   giveBacksPerDay: 3,
   savedLocations: 50,
+  waitlists: 5,
   placesPerCampus: 5000,
 
   estimateCents: 100_00,

@@ -71,6 +71,6 @@ export const ATTESTATION = {
 } as const;
 
 export const CourierDetails = z.object({
-  studentId: field.line(32, 'Enter your student ID number').optional(),
+  studentId: field.studentId.optional(),
   attestationVersion: z.literal(ATTESTATION.version, 'Update the app to read the current wording').optional(),
 });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { parseStudentId } from '../rules/application';
 import { LIMITS } from '../rules/limits';
 import { formatCents, parseCents } from '../rules/money';
 import { parsePhone } from '../rules/people';
@@ -48,6 +49,7 @@ export const field = {
   lng: z.number().min(-180).max(180),
   name: line(LIMITS.nameChars, 'Enter a name'),
   phone: parsedBy(parsePhone, 'Enter a full phone number, like (202) 555-0143'),
+  studentId: parsedBy(parseStudentId, 'Enter the whole number on your student ID card'),
   email: z
     .string('Enter your email')
     .trim()

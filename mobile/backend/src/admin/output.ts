@@ -61,8 +61,8 @@ export function limitedList<Row extends object>(
   name: string,
   description: string,
   read: (limit: number) => Promise<Row[]>,
-): void {
-  listCommand(parent, name, description)
+): Command {
+  return listCommand(parent, name, description)
     .option('--limit <count>', 'the most rows to show', parseLimit, LIMITS.pageSize)
     .action(async (options: ListOptions & { limit: number }) => {
       const rows = await read(options.limit + 1);

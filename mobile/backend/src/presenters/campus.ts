@@ -1,5 +1,5 @@
-import type { CampusView, College } from '@quadhop/contract';
-import type { Campus } from '../models';
+import type { CampusView, College, PlaceView } from '@quadhop/contract';
+import type { Campus, Place } from '../models';
 
 export const presentCollege = ({
   id,
@@ -28,4 +28,13 @@ export const presentCampus = (campus: Campus): CampusView => ({
   centerLng: campus.centerLng,
   radiusKm: campus.radiusKm,
   timeZone: campus.timeZone ?? 'UTC',
+});
+
+export const presentPlace = ({ id, campusId, name, kind, lat, lng }: Place): PlaceView => ({
+  id,
+  campusId,
+  name,
+  kind,
+  lat,
+  lng,
 });

@@ -174,6 +174,12 @@ export const CATALOG = {
     ]),
   ),
   courier_reinstated: mailed(account(() => ['You can deliver again', 'Your suspension has been lifted.'])),
+  courier_may_apply: mailed(
+    account(() => [
+      'Your suspension has been lifted',
+      'To deliver at your campus, apply in the Courier tab.',
+    ]),
+  ),
 } satisfies Record<string, Entry>;
 
 export type NotificationKind = keyof typeof CATALOG;

@@ -1,0 +1,28 @@
+import { after, DAY, Refusal, type Input } from '@quadhop/contract';
+import { Op } from 'sequelize';
+import { lockName, Report, transaction } from '../../models';
+import { rateLimiter, spend } from '../rateLimit';
+import { fileReport } from '../reports/file';
+
+/** Suggestions need no account, so each is capped for a day. */
+export const SUGGESTIONS = { fromOneNetwork: 15, mailed: 10, listed: 100 };
+
+export async function suggestCollege(ip: string, { name, city, email }: Input<'suggestCollege'>) {
+  await spend(rateLimiter('suggestions', { points: SUGGESTIONS.fromOneNetwork, duration: DAY / 1000 }), ip);
+  const kind = 'missing_college';
+  const text = `${[name, city].filter(Boolean).join(', ')}. Asked for by ${email} (address not proven)`;
+
+  await transaction(async () => {
+    await lockName(kind);
+    const today = await Report.findAll({
+      where: { kind, status: 'open', createdAt: { [Op.gt]: after(Date.now(), -DAY) } },
+      raw: true,
+    });
+    if (today.some((report) => report.text === text)) return;
+    if (today.length >= SUGGESTIONS.listed) {
+      throw new Refusal('rate_limited', { message: 'We have had a lot of these today. Try again tomorrow' });
+    }
+    if (today.length < SUGGESTIONS.mailed) await fileReport({ kind, text });
+    else await Report.create({ kind, text });
+  });
+}
