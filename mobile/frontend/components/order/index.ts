@@ -1,0 +1,2 @@
+export { OrderSteps } from './OrderSteps';
+export { RatingCard } from './RatingCard';

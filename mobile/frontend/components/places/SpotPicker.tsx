@@ -1,0 +1,83 @@
+import { isInsideArea, type PlaceKind } from '@quadhop/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Sheet } from '@/components/ui';
+import { useCampus } from '@/hooks/useMe';
+import { DetailStep } from './DetailStep';
+import { PinStep } from './PinStep';
+import type { ChosenSpot } from './spot';
+import { SpotList } from './SpotList';
+import { useRecentSpots, type SpotKind } from './useSpotChoices';
+
+interface SpotPickerProps {
+  title: string;
+  kind: SpotKind;
+  value?: ChosenSpot | null;
+  /** Places of this kind are listed first. */
+  prefer?: PlaceKind;
+  /** Goes on to ask for a room or meeting spot, and offers to save the location. */
+  askDetail?: boolean;
+  detailPresets?: readonly string[];
+  onChange(spot: ChosenSpot): void;
+  onClose(): void;
+}
+
+export function SpotPicker({ visible, ...picker }: SpotPickerProps & { visible: boolean }) {
+  return visible ? <Steps {...picker} /> : null;
+}
+
+function Steps({ title, kind, value, prefer, askDetail, detailPresets, onChange, onClose }: SpotPickerProps) {
+  const { t } = useTranslation('request');
+  const campus = useCampus();
+  const { remember } = useRecentSpots(kind);
+  const [step, setStep] = useState<'list' | 'pin' | 'detail'>('list');
+  const [typed, setTyped] = useState('');
+  const [spot, setSpot] = useState(value ?? null);
+  const ownPin = spot && !spot.placeId && !spot.locationId ? spot : null;
+
+  function finish(chosen: ChosenSpot) {
+    void remember(chosen);
+    onChange(chosen);
+    onClose();
+  }
+
+  function choose(chosen: ChosenSpot) {
+    if (!askDetail || chosen.detail || chosen.locationId || !isInsideArea(campus, chosen))
+      return finish(chosen);
+    setSpot(chosen);
+    setStep('detail');
+  }
+
+  return (
+    <Sheet
+      visible
+      scroll={false}
+      title={title}
+      subtitle={step === 'pin' ? t('pin.hint') : undefined}
+      onClose={onClose}
+    >
+      {step === 'list' && (
+        <SpotList
+          kind={kind}
+          prefer={prefer}
+          typed={typed}
+          onType={setTyped}
+          onChoose={(choice) => choose(choice.spot)}
+          onPin={kind === 'heading' ? undefined : () => setStep('pin')}
+        />
+      )}
+      {step === 'pin' && kind !== 'heading' && (
+        <PinStep
+          kind={kind}
+          startName={typed.trim() || (ownPin?.name ?? '')}
+          startPoint={typed.trim() ? null : ownPin}
+          onBack={() => setStep('list')}
+          onDone={choose}
+        />
+      )}
+      {step === 'detail' && spot && (
+        <DetailStep spot={spot} presets={detailPresets} onBack={() => setStep('list')} onDone={finish} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,3 @@
+export { PinPicker } from './PinPicker';
+export { ChosenSpot, spotLabel } from './spot';
+export { SpotPicker } from './SpotPicker';
