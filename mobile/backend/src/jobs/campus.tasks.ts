@@ -1,1 +1,3 @@
-export const campusTasks = {};
+import { mailOpening } from '../services/campuses/open';
+
+export const campusTasks = { mailOpening };
