@@ -13,6 +13,7 @@ export const ERRORS = {
 
   wrong_credentials: [400, 'That email and password do not match'],
   wrong_code: [400, 'That code is not right'],
+  sign_up_required: [409, 'No account uses that email yet. Add your name and phone to make one'],
   email_taken: [409, 'Another account uses that email'],
   active_orders: [409, 'Finish or cancel your active orders and jobs first'],
 

@@ -1,12 +1,19 @@
 import { z } from 'zod';
-import { Me, NotificationSettings, SignedIn, SignUp } from '../schemas/account';
+import {
+  Address,
+  AddressProof,
+  Credentials,
+  Me,
+  NotificationSettings,
+  PasswordChange,
+  ReportInput,
+  SignedIn,
+  SignUp,
+} from '../schemas/account';
 import { LocationInput, LocationView } from '../schemas/campus';
 import { Done, field, pageOf, PageQuery } from '../schemas/fields';
 import { NotificationView } from '../schemas/notification';
 import type { EndpointTable } from './endpoint';
-
-const Address = z.object({ email: field.email });
-const AddressProof = Address.extend({ code: field.signInCode });
 
 export const authEndpoints = {
   signUp: {
@@ -30,7 +37,11 @@ export const authEndpoints = {
     path: '/auth/verify',
     summary: 'Prove a mailbox and sign in. A password sent along becomes the account’s password',
     public: true,
-    input: AddressProof.extend({ password: field.password.optional() }),
+    input: AddressProof.extend({
+      password: field.password.optional(),
+      /** For a new account. It wins over what an unproven sign-up left, which anyone could have sent. */
+      signUp: SignUp.omit({ email: true }).optional(),
+    }),
     output: SignedIn,
   },
   signIn: {
@@ -38,7 +49,7 @@ export const authEndpoints = {
     path: '/auth/sign-in',
     summary: 'Sign in by password',
     public: true,
-    input: Address.extend({ password: field.text(200, 'Enter your password') }),
+    input: Credentials,
     output: SignedIn,
   },
   signOut: { method: 'post', path: '/auth/sign-out', summary: 'End this session', output: Done },
@@ -65,7 +76,7 @@ export const accountEndpoints = {
     method: 'put',
     path: '/me/password',
     summary: 'Set or change your password, ending your other sessions',
-    input: z.object({ current: field.text(200).optional(), password: field.password }),
+    input: PasswordChange,
     output: Me,
   },
   requestEmailChange: {
@@ -128,12 +139,7 @@ export const safetyEndpoints = {
     method: 'post',
     path: '/reports',
     summary: 'Report a problem, or the other person of an order, to the operator',
-    input: z.object({
-      key: field.key,
-      kind: z.enum(['problem', 'person']),
-      orderId: field.id.optional(),
-      text: field.text(1000, 'Say what happened'),
-    }),
+    input: ReportInput.extend({ key: field.key, orderId: field.id.optional() }),
     output: Done,
   },
   blockPerson: {

@@ -26,6 +26,8 @@ export const LIMITS = {
 
   signInCodeDigits: 6,
   signInCodeTriesPerHour: 5,
+  codeMailsPerHour: 6,
+  passwordTriesPerHour: 10,
   passwordMinChars: 8,
   /** bcrypt reads no further. */
   passwordMaxBytes: 72,
@@ -35,6 +37,7 @@ export const LIMITS = {
   descriptionChars: 500,
   noteChars: 300,
   messageChars: 1000,
+  reportChars: 1000,
 
   photosPerOrder: 3,
   photoBytes: 8 * 1024 * 1024,
@@ -56,6 +59,7 @@ export const WINDOWS = {
   unclaimedPhoto: DAY,
   payoutRetry: HOUR,
   signInCode: 10 * MINUTE,
+  unprovenSignUp: DAY,
   session: 30 * DAY,
 } as const;
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { LIMITS } from '../rules/limits';
 import { CampusView } from './campus';
 import { field } from './fields';
 
@@ -61,6 +62,18 @@ export const SignUp = z.object({
   phone: field.phone,
   email: field.email,
   acceptTerms: z.boolean('Accept the terms to continue').refine(Boolean, 'Accept the terms to continue'),
+});
+
+export const Address = z.object({ email: field.email });
+export const AddressProof = Address.extend({ code: field.signInCode });
+
+export const Credentials = Address.extend({ password: field.text(200, 'Enter your password') });
+
+export const PasswordChange = z.object({ current: field.text(200).optional(), password: field.password });
+
+export const ReportInput = z.object({
+  kind: z.enum(['problem', 'person']),
+  text: field.text(LIMITS.reportChars, 'Say what happened'),
 });
 
 /** Raise a version whenever its wording changes: each acceptance is stored with it. */

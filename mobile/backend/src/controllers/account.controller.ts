@@ -1,3 +1,26 @@
-import type { Controllers } from './controller';
+import { toPage } from '../models';
+import { presentLocation } from '../presenters/account';
+import { presentNotification } from '../presenters/notification';
+import { deleteLocation, listLocations, saveLocation } from '../services/accounts/locations';
+import { changePassword } from '../services/accounts/passwords';
+import { updateProfile } from '../services/accounts/profile';
+import { savePushToken } from '../services/accounts/sessions';
+import { markInboxRead, readInbox } from '../services/notifications/inbox';
+import { thenDone, type Controllers } from './controller';
+import { thenMe } from './me.controller';
 
-export const accountController = {} satisfies Partial<Controllers>;
+export const accountController = {
+  updateMe: thenMe(updateProfile),
+  changePassword: thenMe(changePassword),
+  savePushToken: thenDone(savePushToken),
+
+  listLocations: async ({ viewer }) => (await listLocations(viewer)).map(presentLocation),
+  saveLocation: async ({ viewer, input }) => presentLocation(await saveLocation(viewer, input)),
+  deleteLocation: thenDone(deleteLocation),
+
+  async listNotifications({ viewer, input }) {
+    const { rows, unreadCount } = await readInbox(viewer, input);
+    return { ...toPage(rows, input, presentNotification), unreadCount };
+  },
+  readNotifications: thenDone(markInboxRead),
+} satisfies Partial<Controllers>;

@@ -30,10 +30,34 @@ CREATE TABLE users (
     DEFAULT '{"orders": true, "chat": true, "newJobs": true, "payouts": true, "email": true}',
   created_at timestamptz NOT NULL,
   deleted_at timestamptz,
+  lingering boolean NOT NULL DEFAULT false,
   UNIQUE (campus_id, student_id_digest),
   CHECK ((auth_id IS NULL) = (deleted_at IS NOT NULL))
 );
 CREATE INDEX users_by_courier_status ON users (courier_status, applied_at) WHERE courier_status <> 'none';
+CREATE INDEX users_lingering ON users (id) WHERE lingering;
+
+-- A keyed hash of each address that an account has had.
+CREATE TABLE address_marks (
+  user_id uuid NOT NULL REFERENCES users,
+  address_digest text NOT NULL,
+  PRIMARY KEY (user_id, address_digest)
+);
+CREATE INDEX address_marks_by_digest ON address_marks (address_digest);
+
+CREATE TABLE mail_codes (
+  id uuid PRIMARY KEY,
+  address_digest text NOT NULL,
+  purpose text NOT NULL CHECK (purpose IN ('sign_in', 'email_change', 'deletion')),
+  user_id uuid REFERENCES users,
+  email text NOT NULL,
+  sign_up jsonb,
+  code_digest text,
+  sent_at timestamptz,
+  created_at timestamptz NOT NULL,
+  UNIQUE (address_digest, purpose)
+);
+CREATE INDEX mail_codes_by_age ON mail_codes (created_at);
 
 CREATE TABLE sessions (
   id uuid PRIMARY KEY,
@@ -43,6 +67,7 @@ CREATE TABLE sessions (
   expires_at timestamptz NOT NULL
 );
 CREATE INDEX sessions_by_user ON sessions (user_id);
+CREATE INDEX sessions_by_push_token ON sessions USING hash (push_token);
 CREATE INDEX sessions_by_expiry ON sessions (expires_at);
 
 CREATE TABLE photos (

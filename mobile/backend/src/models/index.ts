@@ -5,6 +5,7 @@ export * from './action.model';
 export * from './attachment.model';
 export * from './block.model';
 export * from './campus.model';
+export * from './code.model';
 export * from './debt.model';
 export * from './earning.model';
 export * from './handoff.model';

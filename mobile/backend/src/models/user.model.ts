@@ -34,5 +34,7 @@ export const User = defineModel('users', {
   notificationSettings: defaulted(column.json<NotificationSettings>()),
   createdAt: column.now,
   deletedAt: nullable(column.date),
+  /** Deleted, but its payment tokens or address marks are still needed. */
+  lingering: defaulted(column.boolean),
 });
 export type User = InstanceType<typeof User>;

@@ -1,5 +1,5 @@
-import type { Me, PaymentMethodView } from '@quadhop/contract';
-import type { PaymentMethod } from '../models';
+import { firstName, type LocationView, type Me, type PaymentMethodView } from '@quadhop/contract';
+import type { PaymentMethod, SavedLocation } from '../models';
 import type { Account } from '../services/accounts/users';
 import { presentCampus } from './campus';
 import { iso, photoUrl, presentRating } from './values';
@@ -31,4 +31,19 @@ export const presentMe = ({ user, campus, debts, waitlist }: Account): Me => ({
   debts: debts.map(({ id, orderId, amountCents }) => ({ id, orderId, amountCents })),
   notificationSettings: user.notificationSettings,
   createdAt: iso(user.createdAt),
+});
+
+export const presentLocation = ({ id, label, building, room, lat, lng }: SavedLocation): LocationView => ({
+  id,
+  label,
+  building,
+  room,
+  lat,
+  lng,
+});
+
+export const presentBlock = ({ id, name, createdAt }: { id: string; name: string; createdAt: Date }) => ({
+  id,
+  firstName: firstName(name),
+  createdAt: iso(createdAt),
 });

@@ -1,5 +1,7 @@
-import { after, Refusal, WINDOWS } from '@quadhop/contract';
+import { after, Refusal, WINDOWS, type Input } from '@quadhop/contract';
+import type { WhereOptions } from 'sequelize';
 import { Session, sql, type User } from '../../models';
+import { disconnectSessions } from '../../sockets/announce';
 import { digest, randomToken } from '../secrets';
 
 /** Who is calling, as of the start of the call. */
@@ -13,6 +15,23 @@ export async function startSession(userId: string): Promise<string> {
   const token = randomToken();
   await Session.create({ userId, tokenDigest: digest(token), expiresAt: after(Date.now(), WINDOWS.session) });
   return token;
+}
+
+/** Ends sessions, and drops their sockets. */
+export async function endSessions(where: WhereOptions<Session>): Promise<void> {
+  const ids = (await Session.findAll({ where, attributes: ['id'] })).map((session) => session.id);
+  await Session.destroy({ where: { id: ids } });
+  disconnectSessions(ids);
+}
+
+/** A token names a phone, so only the newest session on that phone keeps it. */
+export async function savePushToken(viewer: Viewer, { token }: Input<'savePushToken'>): Promise<void> {
+  await Session.update({ pushToken: null }, { where: { pushToken: token } });
+  await Session.update({ pushToken: token }, { where: { id: viewer.sessionId } });
+}
+
+export async function sweepSessions(): Promise<void> {
+  await sql('DELETE FROM sessions WHERE expires_at <= $1', new Date());
 }
 
 export async function authenticate(token: unknown): Promise<Viewer> {
