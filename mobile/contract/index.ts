@@ -2,6 +2,8 @@ export * from './endpoints';
 export * from './errors';
 export * from './live';
 export * from './rules/application';
+export * from './rules/custody';
+export * from './rules/custodyWords';
 export * from './rules/email';
 export * from './rules/eta';
 export * from './rules/geo';

@@ -7,11 +7,18 @@ import {
   type Party,
 } from '@quadhop/contract';
 import { Handoff, type Order } from '../../models';
+import { tell } from '../../sockets/announce';
 import { notify } from '../notifications/notify';
 import { randomDigits } from '../secrets';
 import { newLink } from './links';
 
-const newCode = (order: Order) => (order.useCodes ? randomDigits(LIMITS.handoffCodeDigits) : null);
+function newCode(order: Order, former?: string): string | null {
+  const code = order.useCodes ? randomDigits(LIMITS.handoffCodeDigits) : null;
+  return code === former ? newCode(order, former) : code;
+}
+
+const findHandoff = (order: Order, party: Party) =>
+  Handoff.findOne({ where: { orderId: order.id, party }, rejectOnEmpty: true });
 
 export const triesLeft = (wrongTries: string[]): number => LIMITS.handoffCodeTries - wrongTries.length;
 
@@ -27,6 +34,18 @@ export async function prepareReturn(order: Order): Promise<void> {
     { code: newCode(order), wrongTries: [], presence: null },
     { where: { orderId: order.id, party: 'sender' } },
   );
+}
+
+/** Whoever had the old link has read its code and could answer for this person, so all three go together. */
+export async function renewHandoff(order: Order, party: Party): Promise<void> {
+  const handoff = await findHandoff(order, party);
+  await handoff.update({
+    ...newLink(),
+    linkOpenedAt: null,
+    presence: null,
+    code: handoff.code && newCode(order, handoff.code),
+    wrongTries: [],
+  });
 }
 
 /** Each courier gets their own five tries. */
@@ -45,7 +64,7 @@ export async function checkHandoff(
 ): Promise<EventDetails | Refusal> {
   if (!order.useCodes) return {};
   if (!proof) throw new Refusal('code_required');
-  const handoff = await Handoff.findOne({ where: { orderId: order.id, party }, rejectOnEmpty: true });
+  const handoff = await findHandoff(order, party);
 
   if ('noCodeReason' in proof) {
     await notify(order.ordererId, 'no_code', { order });
@@ -54,6 +73,7 @@ export async function checkHandoff(
   } else if (proof.code !== handoff.code) {
     const wrongTries = [...new Set(handoff.wrongTries).add(`${key}:${proof.code}`)];
     await handoff.update({ wrongTries });
+    tell([order.courierId], 'order:changed', { id: order.id });
     return new Refusal('wrong_code', { triesLeft: triesLeft(wrongTries) });
   }
   await handoff.update({ code: null });
