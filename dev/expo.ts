@@ -7,16 +7,16 @@ import { LOOPBACK } from './web/listen';
 
 interface Options {
   host: string;
-  port: number;
+  appUrl: string;
   apiUrl: string;
   panelUrl: string;
 }
 
 /** Runs Expo's bundler for dev/preview. */
-export function startExpo({ host, port, apiUrl, panelUrl }: Options) {
+export function startExpo({ host, appUrl, apiUrl, panelUrl }: Options) {
   const cli = createRequire(import.meta.url).resolve('expo/bin/cli');
   const reach = host === LOOPBACK ? '--localhost' : '--lan';
-  const child = spawn(process.execPath, [cli, 'start', reach, '--port', String(port)], {
+  const child = spawn(process.execPath, [cli, 'start', reach, '--port', new URL(appUrl).port], {
     cwd: join(import.meta.dirname, 'preview'),
     stdio: ['ignore', 'inherit', 'inherit'],
     env: {
@@ -30,23 +30,21 @@ export function startExpo({ host, port, apiUrl, panelUrl }: Options) {
       ...(host !== LOOPBACK && { REACT_NATIVE_PACKAGER_HOSTNAME: host }),
     },
   });
-  const exited = once(child, 'exit');
-  const url = `http://localhost:${port}`;
+  const exitCode = once(child, 'exit').then(() => child.exitCode);
   const answers = () =>
-    fetch(`${url}/status`).then(
+    fetch(`${appUrl}/status`).then(
       (response) => response.ok,
       () => false,
     );
 
   return {
-    url,
-    exited,
+    exitCode,
     async ready() {
       while (!(await answers())) await sleep(250);
     },
     async close() {
       child.kill();
-      await exited;
+      await exitCode;
     },
   };
 }

@@ -1,7 +1,9 @@
+import { formatCents } from '@quadhop/contract';
 import express, { type Response, Router } from 'express';
 import type { MethodKind, PaymentGateway } from '../../mobile/backend/src/gateways/payment.gateway';
 import { html, page } from '../web/html';
 import type { Bank } from './bank';
+import type { Totals } from './ledger';
 import { CARD_EXPIRY, findTestMethod, issueToken, testMethods } from './methods';
 
 /** Set-ups that were started and not yet finished, by the id in their page's address. */
@@ -52,7 +54,7 @@ const confirmationPage = (amountCents: number) =>
     SERVICE,
     'Confirm this payment',
     html`<form method="post">
-      <p>Quadhop asks to hold <b>$${(amountCents / 100).toFixed(2)}</b> on your card.</p>
+      <p>Quadhop asks to hold <b>${formatCents(amountCents)}</b> on your card.</p>
       <button name="answer" value="approve">Confirm payment</button>
       <button name="answer" value="refuse" class="plain">Refuse</button>
     </form>`,
@@ -61,6 +63,27 @@ const confirmationPage = (amountCents: number) =>
 const endPage = (title: string) =>
   page(SERVICE, title, html`<article><p>Close this page to go back to Quadhop.</p></article>`);
 
+function ledgerPage({ openHolds, held, captured, refunded, released, paidOut }: Totals) {
+  const sums = {
+    Held: held,
+    Captured: captured,
+    Released: released,
+    Refunded: refunded,
+    'Paid out': paidOut,
+  };
+  const lines = Object.entries(sums).map(
+    ([name, cents]) => html`<p>${name}: <b>${formatCents(cents)}</b></p>`,
+  );
+  return page(
+    SERVICE,
+    'Ledger',
+    html`<article>
+      ${lines}
+      <p>Open holds: <b>${openHolds}</b></p>
+    </article>`,
+  );
+}
+
 function expired(response: Response) {
   response.status(404).send(endPage('This page has expired'));
 }
@@ -68,6 +91,10 @@ function expired(response: Response) {
 /** The pages that a cardholder sees. They take no real number: one picks a test method. */
 export function pageRoutes(bank: Bank, setups: Setups) {
   const routes = Router().use(express.urlencoded());
+
+  routes.get('/', (_request, response) => {
+    response.send(ledgerPage(bank.ledger.total()));
+  });
 
   routes
     .route('/setup/:id')

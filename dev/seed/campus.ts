@@ -1,4 +1,5 @@
 import type { PlaceKind } from '@quadhop/contract';
+import { Campus, Place } from '../../mobile/backend/src/models';
 
 /** A made-up college, so that trying things out touches no real one. */
 export const demoCampus = {
@@ -49,3 +50,9 @@ export const demoPlaces = {
 };
 
 export type DemoPlace = keyof typeof demoPlaces;
+
+export async function createDemoCampus(): Promise<string> {
+  const { id: campusId } = await Campus.create(demoCampus);
+  await Place.bulkCreate(Object.entries(demoPlaces).map(([name, place]) => ({ campusId, name, ...place })));
+  return campusId;
+}

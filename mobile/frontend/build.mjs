@@ -1,26 +1,45 @@
-// Exports the iOS and Android bundles to dist/, and checks that they hold only shipped code.
+// Exports the iOS and Android bundles, and checks that they hold only shipped code.
 import { spawnSync } from 'node:child_process';
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 const PLATFORMS = ['ios', 'android'];
 const UNSHIPPED = /(^|\/)(dev|test|bench)\/|\.test\.tsx?$/;
 
-const readJson = (path) => JSON.parse(readFileSync(join(import.meta.dirname, 'dist', path), 'utf8'));
+const scratch = mkdtempSync(join(tmpdir(), 'quadhop-export-'));
+process.on('exit', () => rmSync(scratch, { recursive: true, force: true }));
+
+const settingsFile = join(import.meta.dirname, '.env');
+if (existsSync(settingsFile)) process.loadEnvFile(settingsFile);
+
+// Bundles without a real address must never ship, so they are only checked and then thrown away.
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+const output = join(apiUrl ? import.meta.dirname : scratch, 'dist');
+
+const readJson = (path) => JSON.parse(readFileSync(join(output, path), 'utf8'));
 
 function exportBundles() {
-  const options = ['--source-maps', ...PLATFORMS.flatMap((platform) => ['--platform', platform])];
+  const options = [
+    '--output-dir',
+    output,
+    '--source-maps',
+    ...PLATFORMS.flatMap((each) => ['--platform', each]),
+  ];
   // Hermes ships no compiler for Linux on Arm.
   if (process.platform === 'linux' && process.arch === 'arm64') options.push('--no-bytecode');
-  // Metro's cache would keep an earlier build's API address, so each build starts with an empty one.
-  const cache = mkdtempSync(join(tmpdir(), 'quadhop-export-'));
-  const { status } = spawnSync('expo', ['export', ...options], {
+  const { status } = spawnSync('npx', ['expo', 'export', ...options], {
     cwd: import.meta.dirname,
-    env: { ...process.env, TMPDIR: cache, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     stdio: 'inherit',
+    env: {
+      ...process.env,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_PUBLIC_API_URL: apiUrl || 'https://quadhop.invalid',
+      // Metro's usual cache would keep an earlier build's address.
+      TMPDIR: scratch,
+    },
   });
-  rmSync(cache, { recursive: true, force: true });
   if (status !== 0) process.exit(1);
 }
 
@@ -37,3 +56,5 @@ function checkSources(platform) {
 
 exportBundles();
 PLATFORMS.forEach(checkSources);
+if (!apiUrl)
+  console.log('The bundles were not kept. For a release, set EXPO_PUBLIC_API_URL to an https address.');

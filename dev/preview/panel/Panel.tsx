@@ -70,8 +70,8 @@ export function Panel({ url, onSignedIn, onTestPush }: Props) {
             </a>
           </h2>
           <ul>
-            {state.mail.map(({ id, to, subject, text }, index) => (
-              <li key={id}>
+            {state.mail.map(({ messageId, to, subject, text }, index) => (
+              <li key={messageId}>
                 <details open={index === 0}>
                   <summary>
                     <b>{subject}</b>

@@ -4,12 +4,12 @@ export interface PanelState {
   logins: { email: string; name: string; role: string }[];
   applicants: { email: string; name: string }[];
   /** The newest first. */
-  mail: { id: string; to: string; subject: string; text: string }[];
+  mail: { messageId: string; to: string; subject: string; text: string }[];
   inboxUrl: string;
 }
 
 export interface PanelActions {
   signIn(input: { email: string }): Promise<{ token: string }>;
-  approve(input: { email: string }): Promise<object>;
-  postJob(input: object): Promise<object>;
+  approve(input: { email: string }): Promise<unknown>;
+  postJob(input: object): Promise<unknown>;
 }
