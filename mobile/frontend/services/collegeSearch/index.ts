@@ -1,0 +1,2 @@
+export { buildIndex, type CollegeIndex } from './buildIndex';
+export { largestFirst, MOST_RESULTS, searchColleges } from './search';

@@ -1,0 +1,82 @@
+import type { CollegeIndex, Entry } from './buildIndex';
+import { WHOLE } from './describe';
+import { meaningsOf } from './spelling';
+import { countBits, FILLERS, GENERIC, isOneSlip } from './words';
+
+export type Scores = Map<Entry, number>;
+
+const MOST_GUESSES = 30;
+
+interface Tally {
+  entry: Entry;
+  sum: number;
+  /** How many of the query's telling words it has. */
+  found: number;
+  covers: number;
+  /** Its best match for the word in hand. */
+  best: number;
+  bestCovers: number;
+}
+
+const importanceOf = (word: string) =>
+  FILLERS.has(word) ? 0.15 : GENERIC.has(word) || word === 'u' ? 0.4 : 1;
+
+const shareOf = (part: number, covers: number) =>
+  part === 0 ? 0 : countBits(part & covers) / countBits(part);
+
+/** "michigan" says all of University of Michigan, and only half of Michigan State. */
+const completeness = ({ entry: { stem, branch, wordCount }, covers }: Tally) =>
+  0.25 * Math.max(shareOf(stem, covers), 0.7 * shareOf(branch, covers)) -
+  0.01 * (wordCount - countBits(covers));
+
+/** Scores the colleges that have the most of these words, in any order. */
+export function scoreWords(index: CollegeIndex, words: string[]): Scores {
+  const byPlace = new Array<Tally | undefined>(index.colleges.length);
+  const tallies: Tally[] = [];
+  let [total, telling, mostFound] = [0, 0, 0];
+
+  for (const typed of words) {
+    const importance = importanceOf(typed);
+    total += importance;
+    if (importance === 1) telling++;
+    for (const { word, likeness } of meaningsOf(index, typed)) {
+      for (const { entry, weight, covers } of word.uses) {
+        let tally = byPlace[entry.at];
+        if (!tally) {
+          tally = byPlace[entry.at] = { entry, sum: 0, found: 0, covers: 0, best: 0, bestCovers: 0 };
+          tallies.push(tally);
+        }
+        // Part of an acronym says little, and so does a word of the name that was already said.
+        const isVague = likeness < 1 && countBits(covers) > 1 && weight < 1;
+        const match =
+          likeness * weight * (isVague || (covers !== 0 && (covers & ~tally.covers) === 0) ? 0.6 : 1);
+        if (match <= tally.best) continue;
+        tally.best = match;
+        tally.bestCovers = isVague ? 0 : covers;
+      }
+    }
+    for (const tally of tallies) {
+      if (tally.best === 0) continue;
+      tally.sum += importance * tally.best;
+      tally.covers |= tally.bestCovers;
+      if (importance === 1) mostFound = Math.max(mostFound, ++tally.found);
+      tally.best = 0;
+    }
+  }
+
+  const kept = tallies.filter(({ found }) => found === mostFound);
+  // "rice owls" still means Rice, but "nowhere state" does not mean every state college.
+  if (mostFound < telling && (2 * mostFound < telling || kept.length > MOST_GUESSES)) return new Map();
+  return new Map(kept.map((tally) => [tally.entry, (tally.sum / total) * (1 + completeness(tally))]));
+}
+
+/** Scores the colleges of which the query, spaces aside, is a whole name or nearly so. */
+export function scoreWhole(index: CollegeIndex, typed: string): Scores {
+  const scores: Scores = new Map(index.wholes.get(typed)?.map(({ entry, bonus }) => [entry, bonus]));
+  for (let length = typed.length - 1; length <= typed.length + 1; length++) {
+    for (const { entry, name } of index.namesByLength.get(length) ?? []) {
+      if (isOneSlip(typed, name)) scores.set(entry, WHOLE.nameWithSlip);
+    }
+  }
+  return scores;
+}

@@ -1,0 +1,66 @@
+import { campusesForEmail, domainOf, LIMITS, type College } from '@quadhop/contract';
+import type { CollegeIndex } from './buildIndex';
+import { scoreWhole, scoreWords } from './score';
+import { unglued } from './spelling';
+import { FILLERS, wordsOf } from './words';
+
+export const MOST_RESULTS = 25;
+
+/** Between equal matches, more students mean the larger college, and the open one. */
+const standingOf = ({ size, active }: College) => 0.06 * size + (active ? 0.08 : 0);
+
+/** One letter matches thousands of colleges, so they are not all sorted. */
+function best<T>(items: Iterable<T>, scoreOf: (item: T) => number): T[] {
+  const top: { item: T; score: number }[] = [];
+  for (const item of items) {
+    const score = scoreOf(item);
+    if (score <= (top[MOST_RESULTS - 1]?.score ?? -Infinity)) continue;
+    const place = top.findIndex((other) => other.score < score);
+    top.splice(place < 0 ? top.length : place, 0, { item, score });
+    if (top.length > MOST_RESULTS) top.pop();
+  }
+  return top.map(({ item }) => item);
+}
+
+export const largestFirst = (colleges: readonly College[]): College[] => best(colleges, standingOf);
+
+/** The colleges that would accept the address or, while it is half typed, those that it may become. */
+function byAddress({ colleges }: CollegeIndex, address: string): College[] {
+  const domain = domainOf(address).replace(/^(https?:\/\/)?(www\.)?|\/.*$/g, '');
+  const holders = campusesForEmail(domain, colleges);
+  if (holders.length > 0 || domain === '') return largestFirst(holders);
+  return largestFirst(colleges.filter(({ domains }) => domains.some((held) => held.startsWith(domain))));
+}
+
+function byName(index: CollegeIndex, text: string): College[] {
+  const typed = wordsOf(text);
+  // A filler at the end may be the start of a word ("wake for") or a state ("in").
+  const words = [...new Set(typed.filter((word, at) => !FILLERS.has(word) || at === typed.length - 1))];
+  const scores = scoreWords(index, words);
+
+  const split = words.flatMap((word) => unglued(index, word));
+  if (split.length > words.length) {
+    for (const [entry, score] of scoreWords(index, split))
+      scores.set(entry, Math.max(0.75 * score, scores.get(entry) ?? 0));
+  }
+
+  const whole = typed.join('');
+  for (const [entry, bonus] of scoreWhole(index, whole))
+    scores.set(entry, Math.max(scores.get(entry) ?? 0, 1) + bonus);
+
+  return best(scores, ([{ college, names }, score]) => {
+    const inOrder =
+      typed.length > 1 && names.some((name) => name.startsWith(whole) || whole.startsWith(name));
+    return score + standingOf(college) + (inOrder ? 0.08 : 0);
+  }).map(([{ college }]) => college);
+}
+
+/** The colleges that a student most likely means, best first. */
+export function searchColleges(index: CollegeIndex, query: string): College[] {
+  const text = query.trim().slice(0, LIMITS.placeChars);
+  if (!/[a-z\d]/i.test(text.normalize('NFKD'))) return [];
+  if (!/^\S*[@.]\S*$/.test(text)) return byName(index, text);
+  const found = byAddress(index, text);
+  // "st.olaf" is a name, but an address that no college holds must not find a look-alike.
+  return found.length > 0 || /@|\.(edu|com|org|net)\b/i.test(text) ? found : byName(index, text);
+}

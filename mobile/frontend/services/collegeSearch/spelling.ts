@@ -1,0 +1,54 @@
+import Fuse from 'fuse.js';
+import type { CollegeIndex, Word } from './buildIndex';
+import { countBits, isOneSlip, lettersOf, spelledOut } from './words';
+
+/** A word of the directory that a typed word may mean, and how likely that is, up to 1. */
+export interface Meaning {
+  word: Word;
+  likeness: number;
+}
+
+export const completionsOf = (index: CollegeIndex, typed: string): Word[] =>
+  index.wordsByInitial.get(typed.charAt(0))?.filter(({ text }) => text.startsWith(typed)) ?? [];
+
+/** fuse.js is slow over every word, so it gets those of about the same length and letters. */
+function correctionsOf(index: CollegeIndex, typed: string): Meaning[] {
+  const letters = lettersOf(typed);
+  const leeway = typed.length < 7 ? 1 : 2;
+  const similar: Word[] = [];
+  for (let length = typed.length - leeway; length <= typed.length + leeway; length++) {
+    for (const word of index.wordsByLength.get(length) ?? []) {
+      if (countBits(word.letters ^ letters) <= 2) similar.push(word);
+    }
+  }
+  // It counts two swapped letters as two errors, and a word that merely holds the typed one as none.
+  const slips = similar
+    .filter(({ text }) => isOneSlip(typed, text))
+    .map((word) => ({ word, likeness: 0.75 }));
+  if (slips.length > 0 || typed.length < 5) return slips;
+  return new Fuse(similar, { keys: ['text'], threshold: 0.35, distance: 10, includeScore: true })
+    .search(typed, { limit: 5 })
+    .map(({ item, score = 0 }) => ({ word: item, likeness: 0.7 - score / 2 }));
+}
+
+export function meaningsOf(index: CollegeIndex, typed: string): Meaning[] {
+  const exact = index.words.get(spelledOut(typed));
+  const completions = completionsOf(index, typed)
+    .filter((word) => word !== exact)
+    .map((word) => ({ word, likeness: 0.7 + (0.2 * typed.length) / word.text.length }));
+  const meanings = exact ? [{ word: exact, likeness: 1 }, ...completions] : completions;
+  // Even a real word may be a slip ("pittsburg"), but among short words nearly all are one slip apart.
+  const shortest = exact ? 6 : meanings.length > 0 ? 4 : 3;
+  return typed.length < shortest ? meanings : [...meanings, ...correctionsOf(index, typed)];
+}
+
+/** Splits a word that is not known into two that are: "wakeforest", "umass". */
+export function unglued(index: CollegeIndex, typed: string): string[] {
+  if (index.words.has(typed) || completionsOf(index, typed).length > 0) return [typed];
+  for (let cut = typed.length - 2; cut > 0; cut--) {
+    const [head, tail] = [typed.slice(0, cut), typed.slice(cut)];
+    const known = head === 'u' || index.words.has(spelledOut(head));
+    if (known && completionsOf(index, tail).length > 0) return [head, tail];
+  }
+  return [typed];
+}
