@@ -12,7 +12,7 @@ export const nameKey = (name: string): string =>
 
 const read = <T>(parse: (text: string) => T | undefined, complaint: (text: string) => string) =>
   z.string().transform((text, context) => {
-    const value = parse(text.trim());
+    const value = parse(text.normalize('NFKC').trim());
     if (value === undefined) context.addIssue({ code: 'custom', message: complaint(text.trim()) });
     return value ?? z.NEVER;
   });
@@ -22,7 +22,9 @@ export const placeName = field
   .overwrite((name) => name.normalize('NFC'));
 
 function degrees(label: string, [positive, negative]: string) {
-  const form = new RegExp(`^([-+−–]?)(\\d{1,3}(?:[.,]\\d*)?|[.,]\\d+)\\s*°?\\s*([${positive}${negative}]?)$`);
+  const form = new RegExp(
+    `^([-+−–]?)((?:\\d{1,3}(?:[.,]\\d*)?|[.,]\\d+)(?:E[-+]?\\d{1,2})?)\\s*°?\\s*([${positive}${negative}]?)$`,
+  );
   return read(
     (text) => {
       const [, sign, digits, side] = form.exec(text.toUpperCase()) ?? [];

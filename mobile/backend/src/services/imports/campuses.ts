@@ -54,7 +54,10 @@ function parseCollege(values: Record<keyof typeof HEADINGS, string>, index: Doma
     lng: parseOrRefuse(longitude, values.lng),
     aliases: values.aliases ? parseOrRefuse(aliasList, values.aliases) : undefined,
     city: parseOrRefuse(optionalLine, values.city),
-    state: parseOrRefuse(optionalLine, values.state.length === 2 ? values.state.toUpperCase() : values.state),
+    state: parseOrRefuse(
+      optionalLine,
+      values.state.replace(/^(\w)\.?(\w)\.?$/, (_, a, b) => (a + b).toUpperCase()),
+    ),
     size: values.size ? parseOrRefuse(sizeClass, values.size) : undefined,
     sourceId: parseOrRefuse(optionalLine, values.sourceId),
   };

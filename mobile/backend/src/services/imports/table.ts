@@ -1,5 +1,5 @@
 import { Refusal } from '@quadhop/contract';
-import { CsvError, parse, type Info } from 'csv-parse/sync';
+import { CsvError, parse } from 'csv-parse/sync';
 import { nameKey } from '../campuses/values';
 
 const SEPARATORS = [',', ';', '\t', '|'];
@@ -25,18 +25,20 @@ function splitRows(bytes: Buffer, delimiter: string, to?: number) {
     delimiter,
     to,
     bom: true,
-    info: true,
     ltrim: true,
     relax_quotes: true,
     relax_column_count: true,
     record_delimiter: ['\r\n', '\n', '\r'],
     // Under the wrong separator, a sound file's quotes look broken.
     skip_records_with_error: to !== undefined,
-  }) as unknown as { record: string[]; info: Info }[];
-  return records.map(({ record }, index) => ({
-    line: (records[index - 1]?.info.lines ?? 0) + 1,
-    cells: record.map((cell) => cell.trim()),
-  }));
+  });
+  // The parser's own count takes a quoted CRLF for two lines.
+  let next = 1;
+  return records.map((record) => {
+    const line = next;
+    next += record.join().split(/\r\n?|\n/).length;
+    return { line, cells: record.map((cell) => cell.trim()) };
+  });
 }
 
 function findHeader<Field extends string>(bytes: Buffer, { headings, required }: Layout<Field>) {
