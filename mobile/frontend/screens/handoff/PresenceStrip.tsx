@@ -4,21 +4,21 @@ import {
   isExpected,
   MINUTE,
   presenceTime,
-  type OrderCore,
+  type JobView,
+  type OrderView,
   type Party,
-  type Presence,
 } from '@quadhop/contract';
 import { useTranslation } from 'react-i18next';
 import { Strip } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { formatTime } from '@/services/time';
-import { handoffOf, nameOf } from './people';
+import { nameOf } from './people';
 
 /** After this long, "I'm here" no longer means that they still are. */
 const STILL_THERE = 15 * MINUTE;
 
 interface PresenceStripProps {
-  order: OrderCore & { handoffs: { party: Party; presence: Presence | null }[] };
+  order: JobView | OrderView;
   /** By default, whoever the courier meets next. */
   party?: Party;
 }
@@ -30,8 +30,9 @@ export function PresenceStrip({
 }: PresenceStripProps) {
   const { t } = useTranslation('handoff');
   const now = useNow();
-  const presence = handoffOf(order, party)?.presence;
-  if (!presence || !isExpected(order, party)) return null;
+  const presence = order.handoffs.find((handoff) => handoff.party === party)?.presence;
+  const own = 'ordererIs' in order && order.ordererIs === party;
+  if (!presence || own || !isExpected(order, party)) return null;
 
   const arrived = hasPassed(after(presence.at, STILL_THERE), now) ? 'hereEarlier' : 'here';
   const state = presence.inMinutes > 0 ? 'coming' : arrived;
