@@ -24,6 +24,8 @@ export async function startWorker(databaseUrl: string): Promise<{ stop(): Promis
     ...workerOptions,
     pgPool,
     concurrency: CONCURRENCY,
+    // Only batched completions are awaited on stop. Otherwise a job that ends then would run again.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     crontab: '* * * * * sweep ?max=1',
   });
   return {
