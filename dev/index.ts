@@ -82,7 +82,7 @@ async function run() {
 
   const lines = [
     `App         ${appUrl}`,
-    ...(host === LOOPBACK ? [] : [`On a phone  http://${host}:${ports.app}`]),
+    ...(host === LOOPBACK ? [] : [`On a phone  exp://${host}:${ports.app}`]),
     `API         ${apiUrl}`,
     `Inbox       ${inbox.webUrl}`,
     `Payments    ${sandbox.url}`,

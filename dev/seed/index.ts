@@ -17,7 +17,7 @@ export async function seed(apiUrl: string, databaseUrl: string) {
   if ((await Campus.count()) === 0)
     await admin('campuses', 'import', join(import.meta.dirname, 'colleges.csv'));
   const campusId = await createDemoCampus();
-  await Promise.all(Object.values(testLogins).map((login) => createLogin(apiUrl, campusId, login)));
+  for (const login of Object.values(testLogins)) await createLogin(apiUrl, campusId, login);
   await createHistory(apiUrl, () => runOnce({ ...workerOptions, connectionString: databaseUrl }));
   await postSampleJobs(apiUrl);
 }
