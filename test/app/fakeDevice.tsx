@@ -8,14 +8,16 @@ function fakePhotos() {
     if (!kept.has(key)) throw new Error(`No photo ${key}`);
     return kept.get(key);
   }
+  async function keep(source) {
+    const key = randomUUID();
+    kept.set(key, source);
+    return key;
+  }
   return {
     kept,
     uri,
-    async keep(source) {
-      const key = randomUUID();
-      kept.set(key, source);
-      return key;
-    },
+    keep,
+    download: (source) => keep(source.uri),
     append: async (form, field, key) => form.append(field, await uri(key)),
     remove: async (key) => void kept.delete(key),
   };

@@ -9,14 +9,17 @@ async function read(key: string) {
   return kept.blob();
 }
 
+async function save(response: Response) {
+  if (!response.ok) throw new Error(`The photo could not be fetched (${response.status}).`);
+  const key = crypto.randomUUID();
+  await (await store()).put(addressOf(key), new Response(await response.blob()));
+  return key;
+}
+
 /** The browser's Cache Storage holds blobs across reloads. */
 export const photos: PhotoFiles = {
-  async keep(uri) {
-    const key = crypto.randomUUID();
-    const blob = await (await fetch(uri)).blob();
-    await (await store()).put(addressOf(key), new Response(blob));
-    return key;
-  },
+  keep: (uri) => fetch(uri).then(save),
+  download: ({ uri, headers }) => fetch(uri, { headers }).then(save),
   uri: async (key) => URL.createObjectURL(await read(key)),
   append: async (form, field, key) => form.append(field, await read(key), 'photo.jpg'),
   async remove(key) {

@@ -11,13 +11,17 @@ async function uriOf(key: string) {
   return file.uri;
 }
 
+async function save(write: (file: File) => Promise<unknown>) {
+  const key = randomUUID();
+  folder().create({ idempotent: true });
+  await write(fileOf(key));
+  return key;
+}
+
 export const photos: PhotoFiles = {
-  async keep(uri) {
-    const key = randomUUID();
-    folder().create({ idempotent: true });
-    await new File(uri).copy(fileOf(key));
-    return key;
-  },
+  keep: (uri) => save((file) => new File(uri).copy(file)),
+
+  download: ({ uri, headers }) => save((file) => File.downloadFileAsync(uri, file, { headers })),
 
   uri: uriOf,
 

@@ -1,3 +1,6 @@
+import { JobSync } from '@/screens/courier/background/JobSync';
+import { OpenJobsFeed } from '@/screens/courier/background/OpenJobsFeed';
+import { RefusalAlerts } from '@/screens/courier/background/RefusalAlerts';
 import { JobScreen } from '@/screens/courier/JobScreen';
 import type { Feature } from '../feature';
 
@@ -11,4 +14,5 @@ export const courierFeature: Feature<CourierParams> = {
   screens: {
     Job: { component: JobScreen },
   },
+  alwaysOn: [JobSync, OpenJobsFeed, RefusalAlerts],
 };

@@ -1,0 +1,17 @@
+import { useMemo } from 'react';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { useMe } from '@/hooks/useMe';
+import { useStored } from '@/hooks/useStored';
+import { MOVES, withMoves } from '@/services/jobs/moves';
+
+/** The jobs held, with the moves that wait on this phone. `JobSync` keeps them fresh. */
+export function useMyJobs() {
+  const enabled = useMe().courierStatus !== 'none';
+  const query = useApiQuery('listMyJobs', {}, { enabled, refetchOnMount: false });
+  const [moves] = useStored(MOVES);
+  const { data } = query;
+  const jobs = useMemo(() => moves && data?.map((job) => withMoves(job, moves)), [data, moves]);
+  return { query, jobs };
+}
+
+export const useEndedJobs = () => useApiQuery('listEndedJobs');
