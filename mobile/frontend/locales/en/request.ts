@@ -1,10 +1,11 @@
 export const request = {
-  newRequest: { title: 'New request' },
   form: {
+    new: 'New request',
     saved: 'Draft saved',
     next: 'Go to checkout',
     fee: 'Delivery fee · {{distance}}',
     feeFrom: 'From {{amount}}',
+    tooFar: 'Too far',
     feeUnknown: 'Delivery fee',
     quote: 'Fee quote',
     confirmItem: 'Confirm that the item is within these limits',
@@ -124,6 +125,8 @@ export const request = {
     tipHint: 'Your courier keeps all of it',
     chargedForItems: 'You are charged at delivery, and only for what the items really cost.',
     chargedAtDelivery: 'You are charged at delivery. Cancelling is free until a courier accepts.',
+    price: 'Price',
+    addCard: 'Add a card to continue',
     place: 'Place order',
     amountChanged: 'The price has changed: {{amount}} would be held. Place the order again to agree.',
     unanswered: 'Your last try got no answer. Placing it again is safe: you get one order and one hold.',

@@ -1,5 +1,6 @@
 import type { OrderType } from '@quadhop/contract';
 import { ChatScreen } from '@/screens/chat/ChatScreen';
+import { ChatUpdates } from '@/screens/chat/ChatUpdates';
 import { OrderDetailScreen } from '@/screens/order/OrderDetailScreen';
 import { CheckoutScreen } from '@/screens/request/CheckoutScreen';
 import { NewRequestScreen } from '@/screens/request/NewRequestScreen';
@@ -19,4 +20,5 @@ export const orderFeature: Feature<OrderParams> = {
     OrderDetail: { component: OrderDetailScreen },
     Chat: { component: ChatScreen },
   },
+  alwaysOn: [ChatUpdates],
 };

@@ -1,7 +1,90 @@
+import { after, hasPassed, isHeld, MINUTE } from '@quadhop/contract';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Header, Screen } from '@/components/navigation';
+import { EmptyState, StateView, Strip } from '@/components/ui';
+import { space } from '@/constants/theme';
+import type { ScreenProps } from '@/navigation/params';
+import { queryState } from '@/services/queryState';
+import { Bubble } from './Bubble';
+import { Composer } from './Composer';
+import { useChat } from './useChat';
+import { useChatOrder } from './useChatOrder';
+import type { ChatMessage } from './useOutbox';
 
-export function ChatScreen() {
-  const { t } = useTranslation('order');
-  return <Screen header={<Header title={t('chat.title')} back />} />;
+const PAUSE = 5 * MINUTE;
+const FROM_THE_BOTTOM = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+
+/** A notification can point an open chat at another order, and nothing typed for one belongs in the other. */
+export function ChatScreen({ route: { params } }: ScreenProps<'Chat'>) {
+  return <Chat key={params.id} id={params.id} />;
 }
+
+function Chat({ id }: { id: string }) {
+  const { t } = useTranslation('order');
+  const list = useRef<FlashListRef<ChatMessage>>(null);
+  const { role, order, other, jobEnded } = useChatOrder(id);
+  const { query, messages, send, retry, remove } = useChat(id);
+  const open = !order || isHeld(order.status);
+
+  if (jobEnded) {
+    return (
+      <Screen header={<Header back title={t('chat.title')} />}>
+        <EmptyState icon="message-circle" title={t('chat.ended')} message={t('chat.closed')} />
+      </Screen>
+    );
+  }
+
+  function sendAndFollow(body: string) {
+    list.current?.scrollToEnd({ animated: false });
+    void send(body);
+  }
+
+  const subtitle = order && t('orders.route', { from: order.pickup.name, to: order.dropoff.name });
+  return (
+    <Screen
+      scroll={false}
+      header={<Header back title={other?.firstName ?? t('chat.title')} subtitle={subtitle} />}
+      footer={
+        order &&
+        (open ? (
+          <Composer role={role} onSend={sendAndFollow} />
+        ) : (
+          <Strip tone="neutral" icon="lock" text={t('chat.closed')} />
+        ))
+      }
+    >
+      {messages.length === 0 ? (
+        <StateView
+          {...queryState(query)}
+          empty={{
+            icon: 'message-circle',
+            title: t('chat.empty'),
+            message: open ? t('chat.emptyHint') : undefined,
+          }}
+        />
+      ) : (
+        <FlashList
+          ref={list}
+          tabIndex={0}
+          data={messages}
+          keyExtractor={(message) => message.id}
+          renderItem={({ item, index }) => {
+            const before = messages[index - 1];
+            const dated = !before || hasPassed(after(before.sentAt, PAUSE), item.sentAt);
+            return <Bubble message={item} dated={dated} onRetry={retry} onRemove={remove} />;
+          }}
+          maintainVisibleContentPosition={FROM_THE_BOTTOM}
+          onStartReached={query.loadMore}
+          onStartReachedThreshold={1}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.list}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ list: { paddingHorizontal: space.lg, paddingBottom: space.sm } });

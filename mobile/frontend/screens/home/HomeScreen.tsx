@@ -1,7 +1,75 @@
+import { firstName, type OrderSummary } from '@quadhop/contract';
 import { useTranslation } from 'react-i18next';
+import { Card, ListRow } from '@/components/cards';
 import { Header, Screen } from '@/components/navigation';
+import { DebtCard } from '@/components/payment';
+import { SectionTitle, StateView } from '@/components/ui';
+import { useMe } from '@/hooks/useMe';
+import type { TabProps } from '@/navigation/params';
+import { ActiveOrderCard, PastOrderCard } from '@/screens/order/OrderCards';
+import { useOrders } from '@/screens/order/useOrders';
+import { ClosedCampusStrip } from '@/screens/request/ClosedCampusStrip';
+import { InboxBell } from './InboxBell';
+import { RequestTiles } from './RequestTiles';
 
-export function HomeScreen() {
+const REPEATS_SHOWN = 3;
+
+const isRepeatOf = (a: OrderSummary, b: OrderSummary) =>
+  a.description === b.description && a.pickup.name === b.pickup.name && a.dropoff.name === b.dropoff.name;
+
+export function HomeScreen({ navigation }: TabProps<'Home'>) {
   const { t } = useTranslation('order');
-  return <Screen header={<Header title={t('home.title')} />} />;
+  const { name, debts, courierStatus } = useMe();
+  const { active, past, none, state, refetch } = useOrders();
+  const repeats = past
+    .filter((order) => past.find((newest) => isRepeatOf(newest, order)) === order)
+    .slice(0, REPEATS_SHOWN);
+
+  return (
+    <Screen
+      onRefresh={refetch}
+      header={
+        <Header
+          greeting
+          title={t('home.greeting', { name: firstName(name) })}
+          subtitle={t('home.question')}
+          trailing={<InboxBell />}
+        />
+      }
+    >
+      <ClosedCampusStrip />
+      {debts.map((debt) => (
+        <DebtCard
+          key={debt.id}
+          debt={debt}
+          onOpenOrder={() => navigation.navigate('OrderDetail', { id: debt.orderId })}
+        />
+      ))}
+      <RequestTiles />
+      {active.length > 0 && <SectionTitle title={t('home.active')} />}
+      {active.map((order) => (
+        <ActiveOrderCard key={order.id} order={order} />
+      ))}
+      <StateView
+        {...state}
+        empty={none && { icon: 'inbox', title: t('home.empty'), message: t('home.emptyHint') }}
+      >
+        {repeats.length > 0 && <SectionTitle title={t('home.recent')} />}
+        {repeats.map((order) => (
+          <PastOrderCard key={order.id} order={order} />
+        ))}
+      </StateView>
+      {courierStatus === 'none' && (
+        <Card onPress={() => navigation.navigate('Courier')}>
+          <ListRow
+            chevron
+            icon="navigation"
+            tone="success"
+            title={t('home.deliver')}
+            subtitle={t('home.deliverHint')}
+          />
+        </Card>
+      )}
+    </Screen>
+  );
 }

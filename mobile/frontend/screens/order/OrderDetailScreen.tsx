@@ -1,7 +1,100 @@
+import { canMove, isActive, isHeld, type OrderView } from '@quadhop/contract';
+import { isToday } from 'date-fns/isToday';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+import { MapView } from '@/components/map';
 import { Header, Screen } from '@/components/navigation';
+import { RatingCard } from '@/components/order';
+import { DebtCard } from '@/components/payment';
+import { Button, StateView } from '@/components/ui';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { useMe } from '@/hooks/useMe';
+import { i18n } from '@/locales';
+import type { ScreenProps } from '@/navigation/params';
+import { HandoffCards } from '@/screens/handoff/HandoffCards';
+import { routeOfPeople } from '@/screens/handoff/people';
+import { queryState } from '@/services/queryState';
+import { formatDayAndTime, formatTime } from '@/services/time';
+import { CancelButton } from './CancelButton';
+import { CostCard } from './CostCard';
+import { CourierCard } from './CourierCard';
+import { DetailsCard } from './DetailsCard';
+import { OrderAgainButton } from './OrderAgainButton';
+import { ReceiptCard } from './ReceiptCard';
+import { StatusCard } from './StatusCard';
+import { Timeline } from './Timeline';
+import { TipCard } from './TipCard';
+import { courierName } from './turn';
 
-export function OrderDetailScreen() {
+function titlesOf(order: OrderView | undefined) {
+  const title = i18n.t('order:orderDetail.title');
+  if (!order) return { title };
+  if (order.type === 'person_to_person') return { title: order.description, subtitle: routeOfPeople(order) };
+  const type = i18n.t(`orderType.${order.type}`);
+  const subtitle = isToday(order.createdAt)
+    ? i18n.t('order:orderDetail.placed', { type, time: formatTime(order.createdAt) })
+    : i18n.t('order:orderDetail.placedEarlier', { type, time: formatDayAndTime(order.createdAt) });
+  return { title, subtitle };
+}
+
+export function OrderDetailScreen({ route, navigation }: ScreenProps<'OrderDetail'>) {
+  const { id } = route.params;
   const { t } = useTranslation('order');
-  return <Screen header={<Header title={t('orderDetail.title')} back />} />;
+  const scroller = useRef<ScrollView>(null);
+  const query = useApiQuery('getOrder', { id });
+  const order = query.data;
+  const endedAt = order?.endedAt;
+
+  // Cancel is at the foot of the screen, and how the order ended is told at its head.
+  useEffect(() => {
+    if (endedAt) scroller.current?.scrollTo({ y: 0 });
+  }, [endedAt]);
+
+  return (
+    <Screen header={<Header back {...titlesOf(order)} />} scrollRef={scroller} onRefresh={query.refetch}>
+      <StateView {...queryState(query)}>
+        {order && <Sections key={id} order={order} />}
+        <Button
+          variant="text"
+          label={t('orderDetail.report')}
+          onPress={() => navigation.navigate('Report', { orderId: id })}
+        />
+      </StateView>
+    </Screen>
+  );
+}
+
+function Sections({ order }: { order: OrderView }) {
+  const { id, status, pickup, dropoff, costAskedCents, deliveredAt } = order;
+  const debts = useMe().debts.filter(({ orderId }) => orderId === id);
+  return (
+    <>
+      <StatusCard order={order} />
+      {isHeld(status) && costAskedCents !== null && order.costAnswer !== 'approved' && (
+        <CostCard order={order} amountCents={costAskedCents} />
+      )}
+      {debts.map((debt) => (
+        <DebtCard key={debt.id} debt={debt} />
+      ))}
+      {!!deliveredAt && <RatingCard orderId={id} name={courierName(order)} myStars={order.myStars} />}
+      {!!deliveredAt && <TipCard order={order} deliveredAt={deliveredAt} />}
+      {order.courier && <CourierCard order={order} courier={order.courier} />}
+      <HandoffCards order={order} />
+      {!isActive(status) && <ReceiptCard order={order} unpaid={debts.length > 0} />}
+      {!isActive(status) && <OrderAgainButton order={order} variant={deliveredAt ? 'outline' : 'primary'} />}
+      <MapView
+        line
+        height={130}
+        pins={[
+          { ...pickup, kind: 'pickup', label: pickup.name },
+          { ...dropoff, kind: 'dropoff', label: dropoff.name },
+        ]}
+      />
+      <DetailsCard order={order} />
+      {isActive(status) && <ReceiptCard order={order} unpaid={false} />}
+      <Timeline order={order} />
+      {canMove(status, 'cancelled', 'orderer') && !order.pausedFor && <CancelButton order={order} />}
+    </>
+  );
 }

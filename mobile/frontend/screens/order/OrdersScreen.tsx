@@ -1,7 +1,49 @@
+import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Header, Screen } from '@/components/navigation';
+import { Column, SectionTitle, StateView } from '@/components/ui';
+import { space } from '@/constants/theme';
+import type { TabProps } from '@/navigation/params';
+import { ActiveOrderCard, PastOrderCard } from './OrderCards';
+import { useOrders } from './useOrders';
 
-export function OrdersScreen() {
+export function OrdersScreen({ navigation }: TabProps<'Orders'>) {
   const { t } = useTranslation('order');
-  return <Screen header={<Header title={t('orders.title')} />} />;
+  const { active, past, none, state, loadMore } = useOrders();
+  const action = { label: t('orders.start'), onPress: () => navigation.navigate('Home') };
+
+  return (
+    <Screen scroll={false} header={<Header title={t('orders.title')} subtitle={t('orders.subtitle')} />}>
+      <FlashList
+        data={past}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <View style={styles.row}>
+            <PastOrderCard order={item} />
+          </View>
+        )}
+        onEndReached={loadMore}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <Column>
+            {active.length > 0 && <SectionTitle title={t('orders.active')} />}
+            {active.map((order) => (
+              <ActiveOrderCard key={order.id} order={order} />
+            ))}
+            {past.length > 0 && <SectionTitle title={t('orders.past')} />}
+          </Column>
+        }
+        ListFooterComponent={
+          <StateView
+            {...state}
+            empty={none && { icon: 'list', title: t('orders.empty'), message: t('orders.emptyHint'), action }}
+          />
+        }
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ list: { padding: space.lg }, row: { paddingTop: space.md } });

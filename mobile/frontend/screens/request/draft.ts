@@ -11,6 +11,7 @@ import {
 import { hashKey } from '@tanstack/react-query';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
+import { asTyped } from '@/components/payment/asTyped';
 import { ChosenSpot } from '@/components/places/spot';
 import { newKey } from '@/services/keys';
 import type { Slot } from '@/services/storage';
@@ -44,7 +45,7 @@ const Draft = z.object({
   /** Lasts as long as the draft, so however often it is sent, it makes one order. */
   key: z.string(),
   values: RequestValues,
-  tip: z.string(),
+  tipCents: z.int(),
   /** It was sent and no answer settled it, so its order may exist. */
   unanswered: z.boolean(),
 });
@@ -57,13 +58,10 @@ export const draftSlot = (type: OrderType): Slot<Draft | null> => ({
   empty: null,
 });
 
-/** Cents as someone would type them. */
-export const asTyped = (cents: number): string => (cents === 0 ? '' : (cents / 100).toFixed(2));
-
 export const newDraft = (values: RequestValues, tipCents = 0): Draft => ({
   key: newKey(),
   values,
-  tip: asTyped(tipCents),
+  tipCents,
   unanswered: false,
 });
 

@@ -1,0 +1,4 @@
+export { CardRow, needsAnotherCard } from './CardRow';
+export { DebtCard } from './DebtCard';
+export { HoldRows } from './HoldRows';
+export { TipPicker } from './TipPicker';

@@ -1,0 +1,84 @@
+import {
+  OrderRequest,
+  PARTIES,
+  totalHold,
+  type Args,
+  type LocationView,
+  type OrderView,
+} from '@quadhop/contract';
+import type { Price } from '@/components/payment/HoldRows';
+import { isSameSpot, spotAtLocation, type ChosenSpot } from '@/components/places/spot';
+import type { RequestValues } from './draft';
+
+export type FinishedValues = RequestValues & { pickup: ChosenSpot; dropoff: ChosenSpot };
+
+/** The server would follow a saved location that has since been edited, away from the address on screen. */
+function asShown(spot: ChosenSpot, locations: LocationView[]): ChosenSpot {
+  const saved = locations.find(({ id }) => id === spot.locationId);
+  return saved && isSameSpot(spotAtLocation(saved), spot) ? spot : { ...spot, locationId: null };
+}
+
+function peopleOf(values: RequestValues) {
+  const { ordererIs, itemSize, itemConfirmed, useCodes } = values;
+  const contacts = PARTIES.filter((party) => party !== ordererIs).flatMap(
+    (party) => [`${party}Name`, `${party}Phone`] as const,
+  );
+  return {
+    ordererIs,
+    itemSize,
+    itemConfirmed,
+    useCodes,
+    ...Object.fromEntries(contacts.map((name) => [name, values[name]])),
+  };
+}
+
+export const orderRequest = (
+  key: string,
+  values: FinishedValues,
+  price: Price,
+  locations: LocationView[],
+): Args<'createOrder'> => ({
+  key,
+  type: values.type,
+  pickup: asShown(values.pickup, locations),
+  dropoff: asShown(values.dropoff, locations),
+  description: values.description,
+  note: values.note,
+  photoIds: values.photos,
+  readyAt: values.readyAt,
+  ifAbsent: values.ifAbsent,
+  itemCostEstimateCents: price.itemCostEstimateCents,
+  tipCents: price.tipCents,
+  holdCents: totalHold(price),
+  ...(values.type === 'person_to_person' && peopleOf(values)),
+});
+
+const COPIED = [
+  'description',
+  'note',
+  'ifAbsent',
+  'itemCostEstimateCents',
+  'tipCents',
+  'senderName',
+  'senderPhone',
+  'recipientName',
+  'recipientPhone',
+  'itemSize',
+  'useCodes',
+] as const;
+
+/** A repeated key gets the first order back, whatever was edited in between. */
+export function fulfils(order: OrderView, args: Args<'createOrder'>): boolean {
+  const request = OrderRequest.parse(args);
+  const readyAt = request.readyAt && request.readyAt > order.createdAt ? request.readyAt : null;
+  return (
+    readyAt === order.readyAt &&
+    COPIED.every(
+      (name) => request[name] === undefined || (request[name] || null) === (order[name] || null),
+    ) &&
+    request.photoIds.every((id) => order.attachments.some(({ url }) => url.endsWith(id))) &&
+    (['pickup', 'dropoff'] as const).every((end) =>
+      isSameSpot(order[end], { ...order[end], ...request[end], detail: request[end].detail || null }),
+    )
+  );
+}
