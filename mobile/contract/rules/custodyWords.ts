@@ -59,11 +59,13 @@ const HOLDERS: Record<CustodyStage, Phrase> = {
   closed: 'lastWithCourier',
 };
 
+const BLANKS = { courier: '', sender: '', recipient: '', name: '', time: '' };
+
 interface Voice {
   names: Record<Party, string> & { courier?: string };
   /** The end who is reading, if either is. */
   reader: Party | 'neither' | null;
-  say(phrase: Phrase, values: Record<string, string>): string;
+  fill(phrase: Phrase, values: typeof BLANKS): string;
   clock(instant: Instant): string;
 }
 
@@ -74,14 +76,16 @@ export interface CustodyLine extends CustodyStep {
 
 export function wordCustody(
   { stage, steps }: Custody,
-  { names, reader, say, clock }: Voice,
+  { names, reader, fill, clock }: Voice,
 ): { holder: string; lines: CustodyLine[] } {
+  const say = (phrase: Phrase, values?: Partial<typeof BLANKS>) => fill(phrase, { ...BLANKS, ...values });
+
   function sentence(phrase: Phrase, step?: CustodyStep) {
     const person = (party: Party) => {
-      const name = party === reader ? say('you', {}) : names[party];
+      const name = party === reader ? say('you') : names[party];
       return step?.party === party && step.noCodeReason === 'someone_else' ? say('standIn', { name }) : name;
     };
-    const courier = names.courier ?? say('anyCourier', {});
+    const courier = names.courier ?? say('anyCourier');
     const words = say(phrase, { courier, sender: person('sender'), recipient: person('recipient') });
     return words.charAt(0).toUpperCase() + words.slice(1);
   }

@@ -54,6 +54,7 @@ export const EVENT_KINDS = [
   'cost_declined',
   'nobody_there',
   'contact_corrected',
+  'link_replaced',
   'tip_changed',
   'tip_under_review',
   'tip_kept',

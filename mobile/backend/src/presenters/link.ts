@@ -91,8 +91,8 @@ export function presentLink(link: Link, row: DetailRow) {
       names,
       reader,
       clock,
-      say: (phrase, values) =>
-        CUSTODY_WORDS[phrase].replace(/{{(\w+)}}/g, (_, name: string) => values[name] ?? ''),
+      fill: (phrase, values) =>
+        CUSTODY_WORDS[phrase].replace(/{{(\w+)}}/g, (_, name: keyof typeof values) => values[name]),
     }),
     updated: clock(now),
   };

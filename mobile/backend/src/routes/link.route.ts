@@ -1,4 +1,4 @@
-import { LIMITS } from '@quadhop/contract';
+import { LIMITS, Refusal } from '@quadhop/contract';
 import { Router, urlencoded, type Request, type RequestHandler, type Response } from 'express';
 import {
   answerLink,
@@ -33,4 +33,5 @@ export const linkRoutes = Router()
   .get(`${LINK_PATH}/:token`, withLink(showLink))
   .post(`${LINK_PATH}/:token`, urlencoded({ limit: LIMITS.bodyBytes }), withLink(answerLink))
   .get(`${LINK_PATH}/:token/courier`, withLink(showPortrait))
+  .use(LINK_PATH, (_request, _response, next) => next(new Refusal('not_found')))
   .use(LINK_PATH, showLinkError);

@@ -42,7 +42,7 @@ export function CustodyCard({ order }: { order: OrderView }) {
       courier: order.courier?.firstName,
     },
     reader: order.ordererIs,
-    say: (phrase, values) => t(`custody.${phrase}`, { replace: values }),
+    fill: (phrase, values) => t(`custody.${phrase}`, values),
     clock: formatTime,
   });
 

@@ -12,5 +12,5 @@ export const replaceLink = (viewer: Viewer, input: Input<'replaceLink'>) =>
     if (!linksAreOpen(order))
       throw new Refusal('wrong_status', { message: 'This order’s links have closed' });
     await renewHandoff(order, input.party);
-    await recordEvent(order, 'contact_corrected', by, { party: input.party });
+    await recordEvent(order, 'link_replaced', by, { party: input.party });
   });
