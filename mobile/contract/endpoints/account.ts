@@ -9,6 +9,7 @@ import {
   ReportInput,
   SignedIn,
   SignUp,
+  SignUpDetails,
 } from '../schemas/account';
 import { LocationInput, LocationView } from '../schemas/campus';
 import { Done, field, pageOf, PageQuery } from '../schemas/fields';
@@ -40,7 +41,7 @@ export const authEndpoints = {
     input: AddressProof.extend({
       password: field.password.optional(),
       /** For a new account. It wins over what an unproven sign-up left, which anyone could have sent. */
-      signUp: SignUp.omit({ email: true }).optional(),
+      signUp: SignUpDetails.optional(),
     }),
     output: SignedIn,
   },

@@ -64,12 +64,19 @@ export const SignUp = z.object({
   acceptTerms: z.boolean('Accept the terms to continue').refine(Boolean, 'Accept the terms to continue'),
 });
 
+export const SignUpDetails = SignUp.omit({ email: true });
+
 export const Address = z.object({ email: field.email });
 export const AddressProof = Address.extend({ code: field.signInCode });
 
 export const Credentials = Address.extend({ password: field.text(200, 'Enter your password') });
 
-export const PasswordChange = z.object({ current: field.text(200).optional(), password: field.password });
+/** A mailed sign-in code stands in for a forgotten `current`. */
+export const PasswordChange = z.object({
+  current: field.text(200).optional(),
+  code: field.signInCode.optional(),
+  password: field.password,
+});
 
 export const ReportInput = z.object({
   kind: z.enum(['problem', 'person']),

@@ -1,10 +1,9 @@
 import { canonicalEmail, Refusal, TERMS_VERSION, type Input } from '@quadhop/contract';
 import { LOCKED, transaction, User, type MailCode } from '../../models';
 import { checkCode, redeemCode } from './codes';
-import { hashPassword, isRightPassword } from './passwords';
+import { hashProvenPassword, isRightPassword } from './passwords';
 import { endSessions, startSession } from './sessions';
 import { takeAddress } from './standing';
-import { hourly } from './tries';
 import { lockUser } from './users';
 
 export interface Admission {
@@ -39,8 +38,7 @@ export async function signInByCode({
   signUp,
 }: Input<'verifyCode'>): Promise<Admission> {
   const proof = await checkCode('sign_in', { email, code });
-  const passwordHash = password && (await hashPassword(password));
-  if (passwordHash) await hourly('passwordTries').delete(proof.addressDigest);
+  const passwordHash = password && (await hashProvenPassword(proof, password));
   return redeemCode(proof, async () => {
     const user =
       (await User.findOne({ where: { authId: canonicalEmail(email) }, ...LOCKED })) ??

@@ -1,0 +1,67 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
+import { useFormState, type Control, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button, Strip } from '@/components/ui';
+import { useDialog } from '@/context/DialogContext';
+import { Header } from './Header';
+import { Screen } from './Screen';
+
+interface FormScreenProps<Values extends FieldValues, Checked> {
+  title: string;
+  subtitle?: string;
+  onBack?: () => void;
+  control: Control<Values, unknown, Checked>;
+  submitLabel: string;
+  onSubmit(): void;
+  children: ReactNode;
+}
+
+/** A screen that is one form. A failure that belongs to no field stands above its button. */
+export function FormScreen<Values extends FieldValues, Checked>({
+  control,
+  submitLabel,
+  onSubmit,
+  children,
+  ...header
+}: FormScreenProps<Values, Checked>) {
+  const { errors, isSubmitting } = useFormState({ control });
+  return (
+    <Screen
+      header={<Header back {...header} />}
+      footer={
+        <>
+          {!!errors.root?.message && <Strip tone="danger" text={errors.root.message} />}
+          <Button label={submitLabel} busy={isSubmitting} onPress={onSubmit} />
+        </>
+      }
+    >
+      {children}
+    </Screen>
+  );
+}
+
+/** A form that closes once it is saved, and asks before closing otherwise. */
+export function EditScreen<Values extends FieldValues, Checked>(props: FormScreenProps<Values, Checked>) {
+  const { t } = useTranslation('account');
+  const navigation = useNavigation();
+  const dialog = useDialog();
+  const { isDirty, isSubmitSuccessful: saved } = useFormState({ control: props.control });
+
+  usePreventRemove(isDirty && !saved, async ({ data }) => {
+    const discard = await dialog.confirm({
+      title: t('discard.title'),
+      message: t('discard.message'),
+      confirmLabel: t('discard.confirm'),
+      cancelLabel: t('discard.cancel'),
+      destructive: true,
+    });
+    if (discard) navigation.dispatch(data.action);
+  });
+
+  useEffect(() => {
+    if (saved) navigation.goBack();
+  }, [saved, navigation]);
+
+  return <FormScreen {...props} />;
+}
