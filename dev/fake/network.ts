@@ -63,6 +63,10 @@ export function createNetwork(world: World) {
       live: liveConnection(token),
       photoSource: (path) => ({ uri: ADDRESS + path, headers: { Authorization: `Bearer ${token}` } }),
     }),
+    async readDirectory() {
+      const colleges = await backend.call('listCampuses');
+      return { etag: JSON.stringify(colleges), colleges };
+    },
     isUp: async () => reachable,
     pageUrl: (page) => `${ADDRESS}/${page}`,
   };

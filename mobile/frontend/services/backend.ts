@@ -1,4 +1,4 @@
-import { isRefusal, type Call, type LiveEvents, type Refusal } from '@quadhop/contract';
+import { isRefusal, type Call, type College, type LiveEvents, type Refusal } from '@quadhop/contract';
 
 export type ServerPage = 'privacy' | 'terms' | 'contact';
 
@@ -24,11 +24,18 @@ export interface SignedInBackend {
   photoSource(path: string): PhotoSource;
 }
 
+export interface Directory {
+  etag: string;
+  colleges: College[];
+}
+
 /** Quadhop's server. Its calls reject with a `Refusal` or an `Unreachable`. */
 export interface Backend {
   /** Without a token. */
   call: Call;
   withToken(token: string): SignedInBackend;
+  /** Gives back `known` itself, without a download, if no college has changed since. */
+  readDirectory(known?: Directory): Promise<Directory>;
   /** Never rejects. */
   isUp(): Promise<boolean>;
   pageUrl(page: ServerPage): string;

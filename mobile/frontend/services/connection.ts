@@ -8,13 +8,15 @@ const PROBE_MS = 2_000;
 
 export const markOffline = (): void => onlineManager.setOnline(false);
 
+export function noticeFailure(error: unknown): never {
+  if (error instanceof Unreachable) markOffline();
+  throw error;
+}
+
 export const noticingOffline =
   (call: Call): Call =>
   (name, ...args) =>
-    call(name, ...args).catch((error: unknown) => {
-      if (error instanceof Unreachable) markOffline();
-      throw error;
-    });
+    call(name, ...args).catch(noticeFailure);
 
 /**
  * Tells React Query whether the app is in front and online. Anything may mark it offline;

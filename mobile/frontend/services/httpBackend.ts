@@ -47,6 +47,19 @@ export function createHttpBackend(serverUrl: string): Backend {
         photoSource: (path) => ({ uri: http.getUri({ url: path, allowAbsoluteUrls: false }), headers }),
       };
     },
+    async readDirectory(known) {
+      const { status, data, headers } = await http
+        .request({
+          ...requestFor('listCampuses'),
+          headers: known && { 'If-None-Match': known.etag },
+          timeout: TIMEOUTS.read,
+          validateStatus: (code) => code === 200 || code === 304,
+        })
+        .catch((error: unknown) => Promise.reject(failureOf(error)));
+      if (known && status === 304) return known;
+      if (!Array.isArray(data)) throw new Unreachable();
+      return { etag: headers.etag, colleges: data };
+    },
     isUp: () =>
       http.head(healthUrl(serverUrl), { timeout: TIMEOUTS.health }).then(
         () => true,

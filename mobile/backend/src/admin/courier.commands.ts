@@ -1,6 +1,7 @@
 import { COURIER_STATUSES, type CourierStatus } from '@quadhop/contract';
 import { Option, type Command } from 'commander';
 import { transaction, type User } from '../models';
+import { findCampus } from '../services/campuses/find';
 import { listCouriers, lockByEmail } from '../services/couriers/read';
 import { approveCourier, reinstateCourier, rejectCourier, suspendCourier } from '../services/couriers/review';
 import { parseReason } from './arguments';
@@ -13,11 +14,16 @@ type Act = (user: User, options: { reason: string }) => Promise<string>;
 export function addCourierCommands(program: Command): void {
   const couriers = program.command('couriers').description('review applications, and suspend couriers');
 
-  const list: Command = limitedList(couriers, 'list', 'list applicants, then couriers', (limit) =>
-    listCouriers(limit, list.opts<{ status?: CourierStatus }>()),
-  ).addOption(
-    new Option('--status <status>', 'only these').choices(COURIER_STATUSES.filter((name) => name !== 'none')),
-  );
+  const list: Command = limitedList(couriers, 'list', 'list applicants, then couriers', async (limit) => {
+    const { status, campus } = list.opts<{ status?: CourierStatus; campus?: string }>();
+    return listCouriers(limit, { status, campusId: campus ? (await findCampus(campus)).id : undefined });
+  })
+    .addOption(
+      new Option('--status <status>', 'only these').choices(
+        COURIER_STATUSES.filter((name) => name !== 'none'),
+      ),
+    )
+    .option('--campus <campus>', 'only those of this campus, by its id, name or domain');
 
   const onPerson = (name: string, description: string, act: Act) =>
     couriers

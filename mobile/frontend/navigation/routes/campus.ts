@@ -1,6 +1,7 @@
 import { FindCollegeScreen } from '@/screens/campus/FindCollegeScreen';
 import { CourierApplicationScreen } from '@/screens/onboarding/CourierApplicationScreen';
 import { CourierIntroScreen } from '@/screens/onboarding/CourierIntroScreen';
+import { OpenApplication } from '@/screens/onboarding/OpenApplication';
 import type { Feature } from '../feature';
 
 export type CampusParams = {
@@ -12,7 +13,8 @@ export type CampusParams = {
 export const campusFeature: Feature<CampusParams> = {
   screens: {
     FindCollege: { component: FindCollegeScreen, stages: ['signedOut', 'noCampus', 'member'] },
-    CourierIntro: { component: CourierIntroScreen },
+    CourierIntro: { component: CourierIntroScreen, stages: ['signedOut'] },
     CourierApplication: { component: CourierApplicationScreen },
   },
+  alwaysOn: [OpenApplication],
 };

@@ -32,15 +32,22 @@ function byAddress({ colleges }: CollegeIndex, address: string): College[] {
   return largestFirst(colleges.filter(({ domains }) => domains.some((held) => held.startsWith(domain))));
 }
 
+/** Two words may have run together, and the last may be the start of a filler: "university o". */
+function otherReadings(index: CollegeIndex, words: string[]): string[][] {
+  const last = words.at(-1) ?? '';
+  const startsFiller = [...FILLERS].some((filler) => filler !== last && filler.startsWith(last));
+  const readings = [words.flatMap((word) => unglued(index, word)), startsFiller ? words.slice(0, -1) : words];
+  return readings.filter(({ length }) => length !== words.length);
+}
+
 function byName(index: CollegeIndex, text: string): College[] {
   const typed = wordsOf(text);
   // A filler at the end may be the start of a word ("wake for") or a state ("in").
   const words = [...new Set(typed.filter((word, at) => !FILLERS.has(word) || at === typed.length - 1))];
   const scores = scoreWords(index, words);
 
-  const split = words.flatMap((word) => unglued(index, word));
-  if (split.length > words.length) {
-    for (const [entry, score] of scoreWords(index, split))
+  for (const reading of otherReadings(index, words)) {
+    for (const [entry, score] of scoreWords(index, reading))
       scores.set(entry, Math.max(0.75 * score, scores.get(entry) ?? 0));
   }
 

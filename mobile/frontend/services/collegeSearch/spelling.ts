@@ -31,6 +31,15 @@ function correctionsOf(index: CollegeIndex, typed: string): Meaning[] {
     .map(({ item, score = 0 }) => ({ word: item, likeness: 0.7 - score / 2 }));
 }
 
+/** Keeps the list from going blank between a slip and the end of its word: "peppre". */
+const mistypedStarts = (index: CollegeIndex, typed: string): Meaning[] =>
+  completionsOf(index, typed.charAt(0))
+    .filter(
+      ({ text }) =>
+        isOneSlip(typed, text.slice(0, typed.length)) || isOneSlip(typed, text.slice(0, typed.length + 1)),
+    )
+    .map((word) => ({ word, likeness: 0.6 }));
+
 export function meaningsOf(index: CollegeIndex, typed: string): Meaning[] {
   const exact = index.words.get(spelledOut(typed));
   const completions = completionsOf(index, typed)
@@ -39,7 +48,8 @@ export function meaningsOf(index: CollegeIndex, typed: string): Meaning[] {
   const meanings = exact ? [{ word: exact, likeness: 1 }, ...completions] : completions;
   // Even a real word may be a slip ("pittsburg"), but among short words nearly all are one slip apart.
   const shortest = exact ? 6 : meanings.length > 0 ? 4 : 3;
-  return typed.length < shortest ? meanings : [...meanings, ...correctionsOf(index, typed)];
+  if (typed.length >= shortest) meanings.push(...correctionsOf(index, typed));
+  return meanings.length > 0 || typed.length < 5 ? meanings : mistypedStarts(index, typed);
 }
 
 /** Splits a word that is not known into two that are: "wakeforest", "umass". */

@@ -1,0 +1,134 @@
+import fc from 'fast-check';
+import { buildIndex, CollegeIndex } from './buildIndex';
+import { MOST_RESULTS, searchColleges } from './search';
+
+const college = (id, name, city, state, domain, size, fields = {}) => ({
+  id,
+  name,
+  city,
+  state,
+  domains: [domain],
+  size,
+  aliases: [],
+  active: false,
+  ...fields,
+});
+
+const colleges = [
+  college('twin', 'University of Marlow-Twin Rivers', 'Eastport', 'MN', 'umar.edu', 5),
+  college('dunmore', 'University of Marlow-Dunmore', 'Dunmore', 'MN', 'd.umar.edu', 3),
+  college('state', 'Marlow State University', 'Kettering', 'MN', 'mstate.edu', 5),
+  college('tech', 'Garland Institute of Technology-Main Campus', 'Alder', 'GA', 'gartech.edu', 4),
+  college('odile', 'St Odile’s College', 'Northfield', 'VT', 'odile.edu', 1),
+  college('brendan', 'Saint Brendan University', 'Harbor', 'MA', 'sbu.edu', 2),
+  college('hale', 'Hale & Whitcomb College', 'Lanark', 'PA', 'handw.edu', 2),
+  college('farm', 'Tolliver A & M University', 'Tolliver', 'TX', 'tolliver.edu', 4, {
+    aliases: ['Ole Tolly/Aggies'],
+  }),
+  college('belen', 'Universidad de Belén', 'Añasco', 'PR', 'belen.edu', 2),
+  college('iowa', 'Corwin College', 'Vernon', 'IA', 'corwincollege.edu', 2),
+  college('york', 'Corwin College', 'Ithaca', 'NY', 'corwin-ny.edu', 3),
+  college('park', 'Pellam University-Main Campus', 'Park', 'PA', 'pellam.edu', 5),
+  college('alto', 'Pellam University-Alto', 'Alto', 'PA', 'pellam.edu', 2),
+];
+
+function indexOf(list) {
+  const index = new CollegeIndex();
+  for (const one of list) index.add(one);
+  return index;
+}
+const index = indexOf(colleges);
+const idsFor = (query, within = index) => searchColleges(within, query).map(({ id }) => id);
+const check = (property) => fc.assert(property, { seed: 1, numRuns: 200 });
+
+test.each([
+  ['umtr', 'twin'],
+  ['U.M.T.R.', 'twin'],
+  ['um dunmore', 'dunmore'],
+  ['garland tech', 'tech'],
+  ['ole tolly', 'farm'],
+  ['umarlow', 'twin'],
+  ['whitc', 'hale'],
+  ['marlow', 'twin'],
+  ['marlow sta', 'state'],
+  ['tolivar', 'farm'],
+  ['witco', 'hale'],
+  ['marlowstate', 'state'],
+  ['dunmore univeristy marlow', 'dunmore'],
+  ['saint odiles', 'odile'],
+  ['st.brendan', 'brendan'],
+  ['hale and whitcomb', 'hale'],
+  ['tolliver a&m', 'farm'],
+  ['BELEN', 'belen'],
+  ['anasco', 'belen'],
+  ['corwin', 'york'],
+  ['corwin iowa', 'iowa'],
+  ['corwin college, IA', 'iowa'],
+  ['https://www.gartech.edu/apply', 'tech'],
+  ['sam@gart', 'tech'],
+])('%s finds %s first', (query, id) => expect(idsFor(query)[0]).toBe(id));
+
+test.each([
+  ['Sam+x@Mail.UMAR.edu', ['twin']],
+  ['sam@d.umar.edu', ['dunmore']],
+  ['pellam.edu', ['park', 'alto']],
+  ['sam@notumar.edu', []],
+  ['umar.edu.example.com', []],
+  ['marlow@gmail.com', []],
+  ['hogwarts', []],
+  ['  ', []],
+  ['&', []],
+])('%j finds exactly %j', (query, ids) => expect(idsFor(query)).toEqual(ids));
+
+test('of two equal matches, the open campus comes first', () => {
+  const twins = [false, true].map((active) =>
+    college(`${active}`, 'Elm College', 'Elm', 'OH', 'elm.edu', 2, { active }),
+  );
+  expect(idsFor('elm', indexOf(twins))).toEqual(['true', 'false']);
+});
+
+const named = fc.constantFrom(...colleges.map(({ name }) => name));
+const firstName = (query) => searchColleges(index, query)[0]?.name;
+
+test('any name is found with a letter dropped or two swapped', () =>
+  check(
+    fc.property(named, fc.nat(), fc.boolean(), (name, place, swap) => {
+      const at = place % (name.length - 1);
+      expect(firstName(name.slice(0, at) + name[at + 1] + (swap ? name[at] : '') + name.slice(at + 2))).toBe(
+        name,
+      );
+    }),
+  ));
+
+test('any name is found with its words in any order', () => {
+  const shuffled = named.chain((name) => {
+    const words = name.split(/[ -]/);
+    return fc.tuple(fc.constant(name), fc.shuffledSubarray(words, { minLength: words.length }));
+  });
+  check(fc.property(shuffled, ([name, words]) => void expect(firstName(words.join(' '))).toBe(name)));
+});
+
+test('a college stays in the list at each letter of its name', () => {
+  for (const { id, name } of colleges)
+    for (let length = 1; length <= name.length; length++) expect(idsFor(name.slice(0, length))).toContain(id);
+});
+
+test('any text gives a list without repeats', () =>
+  check(
+    fc.property(fc.oneof(fc.string(), fc.string({ unit: 'binary' }), fc.lorem({ maxCount: 60 })), (text) => {
+      expect(idsFor(text)).toEqual([...new Set(idsFor(text))]);
+    }),
+  ));
+
+test('a large index is built in slices, between which other work runs', async () => {
+  const many = Array.from({ length: 450 }, (_, at) =>
+    college(`${at}`, `Elm College ${at}`, 'Elm', 'OH', `e${at}.edu`, 1),
+  );
+  const order = [];
+  const building = buildIndex(many).finally(() => order.push('built'));
+  setTimeout(() => order.push('key press'));
+  await jest.runAllTimersAsync();
+  expect(order).toEqual(['key press', 'built']);
+  expect(idsFor('elm', await building)).toHaveLength(MOST_RESULTS);
+  expect(idsFor('elm 449', await building)[0]).toBe('449');
+});
