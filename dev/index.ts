@@ -39,6 +39,7 @@ async function startServers() {
   const seeded = await isSeeded(databaseUrl);
   // Taking the app's port first also keeps a reset away from a copy that is still running.
   await (await listen(() => undefined, { host: 'localhost', port: ports.app })).close();
+  console.log(seeded && !reset ? 'Starting…' : `Seeding the database ${databaseName()}…`);
   if (seeded && reset) {
     await dropDatabaseNamed(databaseName());
     rmSync(ledgerFile, { force: true });
@@ -81,7 +82,7 @@ async function run() {
   stops.push(expo.close);
 
   const lines = [
-    `App         ${appUrl}`,
+    `App         ${appUrl}  (the first load waits for the bundler)`,
     ...(host === LOOPBACK ? [] : [`On a phone  exp://${host}:${ports.app}`]),
     `API         ${apiUrl}`,
     `Inbox       ${inbox.webUrl}`,

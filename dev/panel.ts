@@ -5,7 +5,7 @@ import type { Inbox } from './inbox';
 import type { PanelActions, PanelState } from './preview/panel/state';
 import { approveCourier, signInAs, TEST_PASSWORD, testLogins } from './seed/logins';
 import { postSampleJobs } from './seed/orders';
-import { listen } from './web/listen';
+import { listen, LOOPBACK } from './web/listen';
 
 const SHOWN = 5;
 const logins = Object.values(testLogins);
@@ -51,9 +51,10 @@ export function startPanel({
     postJob: () => postSampleJobs(apiUrl, 1),
   };
 
-  const app = express().use(cors({ origin: appUrl }), express.json(), (request, _response, next) => {
+  const origin = [appUrl, appUrl.replace('localhost', LOOPBACK)];
+  const app = express().use(cors({ origin }), express.json(), (request, _response, next) => {
     // Other sites open in the developer's browser can reach loopback too.
-    next(request.headers.origin === appUrl ? undefined : new Error(`Use the panel at ${appUrl}`));
+    next(origin.includes(request.headers.origin ?? '') ? undefined : new Error(`Use the panel at ${appUrl}`));
   });
   app.get('/state', async (_request, response) => {
     response.json(await readState(inbox));

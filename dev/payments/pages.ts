@@ -65,7 +65,7 @@ const endPage = (title: string) =>
 
 function ledgerPage({ openHolds, held, captured, refunded, released, paidOut }: Totals) {
   const sums = {
-    Held: held,
+    Authorized: held,
     Captured: captured,
     Released: released,
     Refunded: refunded,

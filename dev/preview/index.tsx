@@ -10,10 +10,10 @@ import { DesktopFrame } from './panel';
 import { pushStandIn } from './standins/push';
 
 /* eslint-disable @typescript-eslint/no-require-imports -- Each set fails to load on the other's platform. */
-const device: Device = {
-  ...(Platform.OS === 'web' ? require('./standins').browserDevice : require('@/device').device),
-  push: pushStandIn,
-};
+const device: Device =
+  Platform.OS === 'web'
+    ? require('./standins').browserDevice
+    : { ...require('@/device').device, push: pushStandIn };
 /* eslint-enable @typescript-eslint/no-require-imports */
 
 /** `npm run dev` sets the address. The browser tests share one export, and each serves its own beside it. */
@@ -23,12 +23,16 @@ async function findServer(): Promise<string> {
 
 const server = findServer().then(connectToServer);
 
-const sendTestPush = () =>
-  pushStandIn.emit({
+/** A phone shows a push, then tells the app. */
+function sendTestPush() {
+  const message = {
     title: 'Test push',
-    body: 'Tap to open the Courier tab.',
+    body: 'Notifications reach this app.',
     data: { opens: 'courier', orderId: null },
-  });
+  };
+  void device.push.show(message);
+  pushStandIn.emit(message);
+}
 
 function Preview() {
   const [backend, setBackend] = useState<Backend>();

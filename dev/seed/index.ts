@@ -18,6 +18,8 @@ export async function seed(apiUrl: string, databaseUrl: string) {
     await admin('campuses', 'import', join(import.meta.dirname, 'colleges.csv'));
   const campusId = await createDemoCampus();
   for (const login of Object.values(testLogins)) await createLogin(apiUrl, campusId, login);
-  await createHistory(apiUrl, () => runOnce({ ...workerOptions, connectionString: databaseUrl }));
+  const runJobs = () => runOnce({ ...workerOptions, connectionString: databaseUrl });
+  await createHistory(apiUrl, runJobs);
   await postSampleJobs(apiUrl);
+  await runJobs();
 }

@@ -1,4 +1,4 @@
-import { execFileSync, spawn } from 'node:child_process';
+import { type ChildProcessWithoutNullStreams, execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { cpSync, existsSync, mkdirSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -8,6 +8,14 @@ import { createInterface } from 'node:readline';
 const root = join(import.meta.dirname, '../..');
 const SHIPPED = ['package.json', 'tsconfig.json', 'mobile/backend', 'mobile/contract'];
 const NOT_SOURCE = ['node_modules', 'dist'];
+
+/** Keeps all that a process prints. */
+export function watch(child: ChildProcessWithoutNullStreams) {
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
+  const ended = once(child, 'close').then(() => ({ code: child.exitCode, output }));
+  return { child, ended, output: () => output };
+}
 
 /** Builds the server in a copy without dev/, test/ or bench/, where only its production dependencies resolve. */
 export function buildRelease() {
@@ -33,16 +41,8 @@ export function buildRelease() {
   rmSync(join(folder, 'node_modules/esbuild'));
 
   /** Runs a built program with these settings and no others. */
-  function launch(program: 'index' | 'admin', env: NodeJS.ProcessEnv, ...args: string[]) {
-    const child = spawn(process.execPath, [`mobile/backend/dist/${program}.js`, ...args], {
-      cwd: folder,
-      env,
-    });
-    let output = '';
-    for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
-    const ended = once(child, 'close').then(() => ({ code: child.exitCode, output }));
-    return { child, ended, output: () => output };
-  }
+  const launch = (program: 'index' | 'admin', env: NodeJS.ProcessEnv, ...args: string[]) =>
+    watch(spawn(process.execPath, [`mobile/backend/dist/${program}.js`, ...args], { cwd: folder, env }));
 
   async function serve(env: NodeJS.ProcessEnv) {
     const server = launch('index', { ...env, LOG_LEVEL: 'info' });

@@ -33,57 +33,60 @@ export function Panel({ url, onSignedIn, onTestPush }: Props) {
       <h1>Development panel</h1>
       <p role="status">{notice ?? 'Not part of the app. Open a second tab to be a second person.'}</p>
       {state && (
-        <>
-          <h2>
-            Test logins <small>Password: {state.password}</small>
-          </h2>
-          <ul>
-            {state.logins.map(({ name, role, email }) =>
-              row(`${name}, ${role}`, email, 'Sign in', () => signIn(email), `This tab is now ${name}.`),
-            )}
-          </ul>
+        <div className="columns">
+          <section>
+            <h2>
+              Test logins <small>Password: {state.password}</small>
+            </h2>
+            <ul>
+              {state.logins.map(({ name, role, email }) =>
+                row(`${name}, ${role}`, email, 'Sign in', () => signIn(email), `This tab is now ${name}.`),
+              )}
+            </ul>
 
-          <h2>Couriers awaiting approval</h2>
-          <ul>
-            {state.applicants.map(({ name, email }) =>
-              row(name, email, 'Approve', () => actions.approve({ email }), `${name} is approved.`),
-            )}
-            {state.applicants.length === 0 && <li>Nobody is waiting. Apply from the Courier tab.</li>}
-          </ul>
+            <h2>Couriers awaiting approval</h2>
+            <ul>
+              {state.applicants.map(({ name, email }) =>
+                row(name, email, 'Approve', () => actions.approve({ email }), `${name} is approved.`),
+              )}
+              {state.applicants.length === 0 && <li>Nobody is waiting. Apply from the Courier tab.</li>}
+            </ul>
 
-          <h2>Events</h2>
-          <ul>
-            {row(
-              'Sample job',
-              'Posted on the demo campus',
-              'Post',
-              () => actions.postJob({}),
-              'A job is posted.',
-            )}
-            {row('Test push', 'Delivered to the app in this tab', 'Send', onTestPush, 'A push is sent.')}
-          </ul>
-
-          <h2>
-            Inbox
-            <a href={state.inboxUrl} target="_blank" rel="noreferrer">
-              All mail
-            </a>
-          </h2>
-          <ul>
-            {state.mail.map(({ messageId, to, subject, text }, index) => (
-              <li key={messageId}>
-                <details open={index === 0}>
-                  <summary>
-                    <b>{subject}</b>
-                    <small>To {to}</small>
-                  </summary>
-                  <pre>{text.trim()}</pre>
-                </details>
-              </li>
-            ))}
-            {state.mail.length === 0 && <li>Sign-in codes and notices appear here.</li>}
-          </ul>
-        </>
+            <h2>Events</h2>
+            <ul>
+              {row(
+                'Sample job',
+                'Posted on the demo campus',
+                'Post',
+                () => actions.postJob({}),
+                'A job is posted.',
+              )}
+              {row('Test push', 'Delivered to the app in this tab', 'Send', onTestPush, 'A push is sent.')}
+            </ul>
+          </section>
+          <section>
+            <h2>
+              Inbox
+              <a href={state.inboxUrl} target="_blank" rel="noreferrer">
+                All mail
+              </a>
+            </h2>
+            <ul>
+              {state.mail.map(({ messageId, to, subject, text }, index) => (
+                <li key={messageId}>
+                  <details open={index === 0}>
+                    <summary>
+                      <b>{subject}</b>
+                      <small>To {to}</small>
+                    </summary>
+                    <pre>{text.trim()}</pre>
+                  </details>
+                </li>
+              ))}
+              {state.mail.length === 0 && <li>Sign-in codes and notices appear here.</li>}
+            </ul>
+          </section>
+        </div>
       )}
     </aside>
   );

@@ -8,7 +8,7 @@ const DESKTOP_WIDTH = 820;
 const TEST_PUSH = 'quadhop-test-push';
 
 const isWeb = Platform.OS === 'web';
-const isDesktop = isWeb && window.self === window.top && !window.opener && window.innerWidth >= DESKTOP_WIDTH;
+const isDesktop = isWeb && window.self === window.top && window.innerWidth >= DESKTOP_WIDTH;
 
 interface Props {
   onTestPush: () => void;

@@ -109,3 +109,14 @@
 .desk button:disabled {
   opacity: 0.5;
 }
+
+@media (min-width: 1200px) {
+  .desk aside {
+    width: 704px;
+  }
+  .desk .columns {
+    display: grid;
+    grid-template-columns: 1fr 1fr;
+    gap: 24px;
+  }
+}
