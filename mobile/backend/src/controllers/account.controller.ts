@@ -1,10 +1,12 @@
 import { toPage } from '../models';
 import { presentLocation } from '../presenters/account';
 import { presentNotification } from '../presenters/notification';
+import { confirmEmailChange, requestEmailChange } from '../services/accounts/email';
 import { deleteLocation, listLocations, saveLocation } from '../services/accounts/locations';
 import { changePassword } from '../services/accounts/passwords';
 import { updateProfile } from '../services/accounts/profile';
 import { savePushToken } from '../services/accounts/sessions';
+import { deleteAccount } from '../services/deletion/deleteAccount';
 import { markInboxRead, readInbox } from '../services/notifications/inbox';
 import { thenDone, type Controllers } from './controller';
 import { thenMe } from './me.controller';
@@ -12,6 +14,9 @@ import { thenMe } from './me.controller';
 export const accountController = {
   updateMe: thenMe(updateProfile),
   changePassword: thenMe(changePassword),
+  requestEmailChange: thenDone(requestEmailChange),
+  confirmEmailChange: thenMe(confirmEmailChange),
+  deleteMe: thenDone(deleteAccount),
   savePushToken: thenDone(savePushToken),
 
   listLocations: async ({ viewer }) => (await listLocations(viewer)).map(presentLocation),

@@ -10,7 +10,7 @@ export function createGateways(settings: Settings): Gateways {
   const { COURIER_API_KEY: apiKey, COURIER_BASE_URL: baseURL } = settings;
   return {
     mail,
-    payoutNotices: apiKey ? createCourierMailGateway({ apiKey, baseURL }) : mail,
+    payoutNotices: apiKey ? createCourierMailGateway({ apiKey, baseURL }, mail) : mail,
     payments: createHttpPaymentGateway({
       url: settings.PAYMENTS_URL,
       key: settings.PAYMENTS_KEY,

@@ -7,6 +7,7 @@ import { people } from './002-people';
 import { orders } from './003-orders';
 import { money } from './004-money';
 import { operations } from './005-operations';
+import { deletion } from './006-deletion';
 
 /** In order. A released migration never changes: add another. */
 const MIGRATIONS = {
@@ -15,6 +16,7 @@ const MIGRATIONS = {
   '003-orders': orders,
   '004-money': money,
   '005-operations': operations,
+  '006-deletion': deletion,
 };
 
 const umzug = new Umzug({

@@ -76,6 +76,11 @@ export const redeemCode = <T>(proof: MailCode, work: () => Promise<T>): Promise<
     return work();
   });
 
+/** Cancels what was asked by a user, or for their address. */
+export async function forgetCodes({ id, email }: User): Promise<void> {
+  await MailCode.destroy({ where: { [Op.or]: { userId: id, addressDigest: addressDigest(email) } } });
+}
+
 export async function sweepCodes(): Promise<void> {
   await MailCode.destroy({
     where: { createdAt: { [Op.lte]: new Date(Date.now() - WINDOWS.unprovenSignUp) } },

@@ -4,7 +4,7 @@ import { Op } from 'sequelize';
 import { transaction, User, type MailCode } from '../../models';
 import { checkCode, redeemCode } from './codes';
 import { endSessions, type Viewer } from './sessions';
-import { limitedGuess } from './tries';
+import { hourly, limitedGuess } from './tries';
 import { lockSelf } from './users';
 
 const COST = 11;
