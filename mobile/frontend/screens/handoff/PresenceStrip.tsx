@@ -3,6 +3,7 @@ import {
   hasPassed,
   isExpected,
   MINUTE,
+  PARTIES,
   presenceTime,
   type JobView,
   type OrderView,
@@ -19,15 +20,11 @@ const STILL_THERE = 15 * MINUTE;
 
 interface PresenceStripProps {
   order: JobView | OrderView;
-  /** By default, whoever the courier meets next. */
+  /** By default, everyone whom the courier may yet meet. */
   party?: Party;
 }
 
-/** What a sender or recipient last told the courier. */
-export function PresenceStrip({
-  order,
-  party = order.status === 'picked_up' ? 'recipient' : 'sender',
-}: PresenceStripProps) {
+function Said({ order, party }: Required<PresenceStripProps>) {
   const { t } = useTranslation('handoff');
   const now = useNow();
   const presence = order.handoffs.find((handoff) => handoff.party === party)?.presence;
@@ -47,4 +44,9 @@ export function PresenceStrip({
       text={presence.note ? t('presence.withNote', { words, note: presence.note }) : words}
     />
   );
+}
+
+/** What a sender or recipient last told the courier. */
+export function PresenceStrip({ order, party }: PresenceStripProps) {
+  return (party ? [party] : PARTIES).map((each) => <Said key={each} order={order} party={each} />);
 }
