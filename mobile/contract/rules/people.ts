@@ -2,9 +2,9 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 
 /** The number in E.164, or null. One without a country code is read as American. */
 export function parsePhone(text: string): string | null {
-  // Numbers copied from a contact card carry invisible direction marks.
-  const visible = text.replace(/[\u200e\u200f\u202a-\u202e]/g, '').trim();
-  const phone = parsePhoneNumberFromString(visible, { defaultCountry: 'US', extract: false });
+  // The library reads neither "(+44)" nor the invisible marks of a number copied from a contact card.
+  const plain = text.replace(/[()\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, '').trim();
+  const phone = parsePhoneNumberFromString(plain, { defaultCountry: 'US', extract: false });
   return phone?.isValid() && !phone.ext ? phone.number : null;
 }
 

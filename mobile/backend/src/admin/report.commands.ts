@@ -1,5 +1,6 @@
 import { Refusal } from '@quadhop/contract';
 import type { Command } from 'commander';
+import type { Report } from '../models';
 import { restartPayouts } from '../services/earnings/payouts';
 import { listActions, listDebts, listFailedPayouts, listReports } from '../services/reports/lists';
 import { allowTipCut, closeReport, repayClaim } from '../services/reports/resolve';
@@ -18,8 +19,10 @@ export function addReportCommands(program: Command): void {
     .option('--amount <dollars>', 'by default, all that was claimed', parseDollars)
     .option('--charge-orderer', 'record it as the orderer’s debt')
     .action(async (id: string, { amount, chargeOrderer }: { amount?: number; chargeOrderer?: boolean }) => {
-      await recorded('reports repay', { subjectId: id, amountCents: amount }, () =>
-        repayClaim(id, { amountCents: amount, chargeOrderer }),
+      await recorded(
+        'reports repay',
+        (claim: Report) => ({ subjectId: id, amountCents: amount ?? claim.amountCents ?? 0 }),
+        () => repayClaim(id, { amountCents: amount, chargeOrderer }),
       );
       say('The courier’s repayment is on its way.');
     });

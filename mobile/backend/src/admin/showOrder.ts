@@ -17,7 +17,9 @@ export async function showOrder(id: string, photoFolder?: string): Promise<void>
   const order = await Order.findByPk(id);
   if (!order) throw new Refusal('not_found', { message: 'No order has that id' });
 
-  say(`${order.type}, ${order.status}: ${order.pickupText} to ${order.dropText}\n${order.description}`);
+  say(`${order.type}, ${order.status}: ${order.pickupText} to ${order.dropText}`);
+  // On one line, or a description could pass for the lines below it.
+  say(`Description: ${order.description.replace(/\s+/g, ' ')}`);
   say(
     `Fee ${formatCents(order.feeCents)}, tip ${formatCents(order.tipCents)}, items ${formatCents(order.itemCostActualCents ?? order.itemCostEstimateCents)}`,
   );

@@ -54,7 +54,8 @@ export const deliver = (viewer: Viewer, input: Input<'deliver'>): Promise<void> 
     const changes = {
       outcome,
       deliveredAt: now,
-      chargedItemCents: itemChargeCents,
+      // An earlier courier's purchase may already have been charged.
+      chargedItemCents: order.chargedItemCents + itemChargeCents,
       chargedFeeCents: order.feeCents,
     };
     await moveOrder(order, 'delivered', { ...by, at: tapTime(order, input.tappedAt) }, changes, {

@@ -4,7 +4,10 @@ import { LOCKED, Payout, transaction, User } from '../../models';
 import { tell } from '../../sockets/announce';
 import { notify } from '../notifications/notify';
 import { queueOperation } from '../payments/operations';
-import { fileReport } from '../reports/file';
+import { closeReports, fileReport } from '../reports/file';
+
+const stoppedReport = ({ courierId, orderId, amountCents }: Payout) =>
+  ({ kind: 'payout_stopped', userId: courierId, orderId, amountCents }) as const;
 
 /** Each try is a new operation, with a new key and the courier's present account. */
 export async function sendPayout({ id, orderId, amountCents }: Payout, courier: User): Promise<void> {
@@ -23,7 +26,7 @@ export async function sendPayout({ id, orderId, amountCents }: Payout, courier: 
 
 export async function settlePayout(id: string, sent: boolean): Promise<void> {
   const payout = await Payout.findByPk(id, { ...LOCKED, rejectOnEmpty: true });
-  const { courierId, orderId, amountCents, retries } = payout;
+  const { courierId, amountCents, retries } = payout;
   tell([courierId], 'earnings:changed');
 
   if (sent) {
@@ -37,7 +40,7 @@ export async function settlePayout(id: string, sent: boolean): Promise<void> {
   } else {
     await payout.update({ status: 'failed' });
     await notify(courierId, 'payout_stopped', { amountCents });
-    await fileReport({ kind: 'payout_stopped', userId: courierId, orderId, amountCents });
+    await fileReport(stoppedReport(payout));
   }
 }
 
@@ -62,6 +65,9 @@ export const restartPayouts = (which: { courierId: string } | { id: string }): P
       order: ['seq'],
       ...LOCKED,
     });
-    for (const payout of payouts) await resend(payout, 0);
+    for (const payout of payouts) {
+      await closeReports(stoppedReport(payout));
+      await resend(payout, 0);
+    }
     return payouts.length;
   });

@@ -25,6 +25,15 @@ export const dropUnclaimedHold = (id: string): Promise<void> =>
     if (hold && hold.status !== 'failed') await releaseHold(hold);
   });
 
+/** After a change of card, a repeated request must neither charge the old card nor hear of its decline. */
+export async function dropUnclaimedHolds(userId: string): Promise<void> {
+  for (const { id } of await PaymentOperation.findAll({
+    where: { userId, claim: 'open' },
+    attributes: ['id'],
+  }))
+    await dropUnclaimedHold(id);
+}
+
 function refusalFor({ status, actionUrl }: PaymentOperation): Refusal {
   if (status === 'failed') return new Refusal('card_declined');
   return actionUrl ? new Refusal('action_required', { actionUrl }) : new Refusal('payment_pending');
@@ -56,17 +65,14 @@ export async function withHold(
       if (authorized && hold?.status !== 'succeeded') throw refusalFor(hold ?? (await authorized.reload()));
 
       const charge = await plan();
-      const card = (await User.findByPk(userId, { attributes: ['card'], raw: true }))?.card;
       if (hold && hold.amountCents === charge?.amountCents) {
-        if (hold.status === 'succeeded') {
-          await charge.use(await hold.update({ claim: 'claimed' }));
-          return hold;
-        }
-        if (hold.status === 'failed' || hold.methodToken === card?.token) return hold;
+        if (hold.status === 'succeeded') await charge.use(await hold.update({ claim: 'claimed' }));
+        return hold;
       }
       if (hold) await dropUnclaimedHold(hold.id);
       if (!charge) return null;
       if (authorized) throw new Refusal('payment_pending');
+      const card = (await User.findByPk(userId, { attributes: ['card'], raw: true }))?.card;
       if (!card) throw new Refusal('card_required');
 
       const { amountCents, orderId = randomUUID() } = charge;

@@ -6,6 +6,7 @@ import { tell } from '../../sockets/announce';
 import type { Viewer } from '../accounts/sessions';
 import { lockSelf } from '../accounts/users';
 import { restartPayouts } from '../earnings/payouts';
+import { dropUnclaimedHolds } from './holds';
 
 function unreachable(err: unknown): never {
   log.warn({ err }, 'The payment provider gave no answer');
@@ -31,9 +32,12 @@ export async function savePaymentMethod(
     if (isNewAccount) await restartPayouts({ courierId: user.id });
     tell([user.id], 'account:changed');
   });
+  // A hold is locked before its user, so this stays outside the transaction.
+  if (kind === 'card') await dropUnclaimedHolds(viewer.id);
 }
 
 export async function removeCard(viewer: Viewer): Promise<void> {
   await User.update({ card: null }, { where: { id: viewer.id } });
+  await dropUnclaimedHolds(viewer.id);
   tell([viewer.id], 'account:changed');
 }

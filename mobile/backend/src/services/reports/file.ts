@@ -10,7 +10,7 @@ export async function fileReport(fields: CreationAttributes<Report>): Promise<vo
 
 /** Takes reports off the list once what they were about has passed. */
 export async function closeReports(
-  about: Pick<Report, 'kind'> & ({ orderId: string } | { userId: string }),
+  about: Pick<Report, 'kind'> & { amountCents?: number } & ({ orderId: string } | { userId: string }),
 ): Promise<void> {
   await Report.update({ status: 'done' }, { where: { ...about, status: 'open' } });
 }

@@ -15,7 +15,7 @@ type Decide = (
   subject: { courier: User; order: Order } | null,
 ) => Promise<'done' | 'refused'>;
 
-const decide = (id: string, work: Decide): Promise<void> =>
+const decide = (id: string, work: Decide): Promise<Report> =>
   transaction(async () => {
     const report = await Report.findByPk(id);
     if (!report) throw new Refusal('not_found', { message: 'No report has that id' });
@@ -25,7 +25,7 @@ const decide = (id: string, work: Decide): Promise<void> =>
     await report.reload(LOCKED);
     if (report.status !== 'open')
       throw new Refusal('wrong_status', { message: 'That report is already closed' });
-    await report.update({ status: await work(report, subject) });
+    return report.update({ status: await work(report, subject) });
   });
 
 const isClaim = (report: Report) => report.kind === 'purchase_claim' || report.kind === 'cost_shortfall';
@@ -33,7 +33,7 @@ const isClaim = (report: Report) => report.kind === 'purchase_claim' || report.k
 export const repayClaim = (
   id: string,
   options: { amountCents?: number; chargeOrderer?: boolean },
-): Promise<void> =>
+): Promise<Report> =>
   decide(id, async (report, subject) => {
     if (!subject || !isClaim(report) || !report.amountCents) {
       throw new Refusal('wrong_status', { message: 'That report is not a courier’s claim' });
@@ -53,7 +53,7 @@ export const repayClaim = (
     return 'done';
   });
 
-export const allowTipCut = (id: string): Promise<void> =>
+export const allowTipCut = (id: string): Promise<Report> =>
   decide(id, async (report, subject) => {
     const tipCents = subject?.order.tipUnderReviewCents ?? null;
     if (report.kind !== 'tip_cut' || !subject || tipCents === null) {
@@ -64,7 +64,7 @@ export const allowTipCut = (id: string): Promise<void> =>
   });
 
 /** Closing a claim or a lowered tip refuses it, and tells the person who asked. */
-export const closeReport = (id: string): Promise<void> =>
+export const closeReport = (id: string): Promise<Report> =>
   decide(id, async (report, subject) => {
     if (subject && isClaim(report)) {
       await notify(subject.courier.id, 'claim_refused', { amountCents: report.amountCents ?? 0 });
