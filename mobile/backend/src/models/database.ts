@@ -1,11 +1,9 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import pg from 'pg';
-import { QueryTypes, Sequelize, Transaction } from 'sequelize';
+import { Sequelize, Transaction } from 'sequelize';
 import { log } from '../log';
 import { attachModels } from './define';
-
-// Counts, sums and sequence numbers all fit a JavaScript number.
-pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+import { driver } from './driver';
 
 // Every query inside `transaction` joins it without being told.
 const scope = new AsyncLocalStorage<Map<string, unknown>>();
@@ -19,7 +17,11 @@ Sequelize.useCLS({
 let sequelize: Sequelize | undefined;
 
 export function connect(url: string): Sequelize {
-  sequelize = new Sequelize(url, { dialectModule: pg, logging: false, pool: { max: 10, acquire: 10_000 } });
+  sequelize = new Sequelize(url, {
+    dialectModule: driver,
+    logging: false,
+    pool: { max: 10, acquire: 10_000 },
+  });
   attachModels(sequelize);
   return sequelize;
 }
@@ -38,8 +40,10 @@ export function createPool(url: string, max: number): pg.Pool {
 }
 
 /** For hot paths and set operations. Everything else goes through the models. */
-export const sql = <Row extends object>(text: string, ...bind: unknown[]): Promise<Row[]> =>
-  database().query<Row>(text, { bind, type: QueryTypes.SELECT });
+export async function sql<Row extends object>(text: string, ...bind: unknown[]): Promise<Row[]> {
+  const [rows] = await database().query(text, { bind });
+  return rows as Row[];
+}
 
 type Effect = () => void;
 const pendingEffects = () => scope.getStore()?.get('effects') as Effect[] | undefined;

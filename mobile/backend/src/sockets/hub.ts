@@ -7,9 +7,10 @@ import { Server } from 'socket.io';
 import { log } from '../log';
 import { createPool } from '../models';
 import type { Viewer } from '../services/accounts/sessions';
+import { applySteps, type Step } from './steps';
 
 type NoEvents = Record<never, never>;
-export type Hub = Server<NoEvents, LiveEvents, NoEvents, Viewer>;
+export type Hub = Server<NoEvents, LiveEvents, { steps(steps: Step[]): void }, Viewer>;
 
 let current: Hub | undefined;
 
@@ -38,6 +39,7 @@ export function openHub(databaseUrl: string, http?: HttpServer): { io: Hub; clos
     maxHttpBufferSize: 1024,
     serveClient: false,
   });
+  io.on('steps', (steps) => applySteps(io, steps));
   if (http) io.attach(http);
   current = io;
 

@@ -6,6 +6,8 @@ export const campusRoom = (campusId: string) => `couriers:${campusId}`;
 
 export type Member = Pick<User, 'id' | 'campusId' | 'courierStatus' | 'onDuty'>;
 
+export const isWorking = (user: Member): boolean => user.courierStatus === 'approved' && user.onDuty;
+
 /** Only an approved courier who is switched on hears of open jobs. */
 export const courierRoomOf = (user: Member): string | null =>
-  user.campusId && user.courierStatus === 'approved' && user.onDuty ? campusRoom(user.campusId) : null;
+  user.campusId && isWorking(user) ? campusRoom(user.campusId) : null;

@@ -34,7 +34,7 @@ const CARD_FIELDS = [
 ] as const;
 export type CardRow = Pick<OrderRow, (typeof CARD_FIELDS)[number]>;
 
-const OPEN_JOBS = `SELECT ${selectList('o', CARD_FIELDS)} FROM orders o
+export const OPEN_JOBS = `SELECT ${selectList('o', CARD_FIELDS)} FROM orders o
   WHERE o.campus_id = $3 AND ${IS_OFFERED} AND o.seq < $4 ORDER BY o.seq DESC LIMIT $5`;
 
 export async function readOpenJobs(viewer: Viewer, page: PageQuery): Promise<CardRow[]> {

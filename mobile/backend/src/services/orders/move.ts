@@ -1,9 +1,10 @@
 import {
+  after,
   canMove,
   isActive,
   isHeld,
   Refusal,
-  stallDeadline,
+  WINDOWS,
   type EventDetails,
   type OrderStatus,
 } from '@quadhop/contract';
@@ -26,7 +27,7 @@ export function requireMove(order: OrderRow, to: OrderStatus, by: By): void {
     throw new Refusal('wrong_status', { message: STANDING[order.status] });
 }
 
-/** The only place where a locked order's status changes. */
+/** Changes a locked order's status. Accepting is the one move made elsewhere. */
 export async function moveOrder(
   order: Order,
   to: OrderStatus,
@@ -42,7 +43,7 @@ export async function moveOrder(
     ...changes,
     status: to,
     stalled: false,
-    stallsAt: isHeld(to) ? stallDeadline(now, to === 'accepted' ? order.readyAt : null) : null,
+    stallsAt: isHeld(to) ? after(now, WINDOWS.stall) : null,
     ...(!isActive(to) && { endedAt: now, pausedFor: null }),
   });
   await recordEvent(order, to === 'open' ? 'released' : to, by, details);
