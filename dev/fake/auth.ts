@@ -11,7 +11,7 @@ export function addUser(world: World, fields: Pick<Me, 'name' | 'email' | 'phone
     waitlistCampusIds: [],
     roles: ['orderer'],
     courierStatus: 'none',
-    onDuty: false,
+    onDuty: true,
     courierStatusReason: null,
     acceptsPausedUntil: null,
     courierIntroSeen: false,

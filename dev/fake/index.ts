@@ -13,7 +13,6 @@ import { found, now, World } from './world';
 const COURIER: Partial<Me> = {
   roles: ['orderer', 'courier'],
   courierStatus: 'approved',
-  onDuty: true,
   courierIntroSeen: true,
   payoutAccount: { brand: 'Bank', last4: '6789', expires: null },
 };

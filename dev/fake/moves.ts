@@ -18,7 +18,8 @@ export function announce(world: World, order: Order) {
   world.tell(order.orderer, 'order:changed', { id });
   world.tell(order.courier, 'order:changed', { id });
   for (const user of world.users) {
-    if (user === order.orderer || !user.me.onDuty || user.me.campus?.id !== order.campus.id) continue;
+    const working = user.me.courierStatus === 'approved' && user.me.onDuty;
+    if (user === order.orderer || !working || user.me.campus?.id !== order.campus.id) continue;
     if (status === 'open') world.tell(user, 'job:listed', JobCard.parse(jobCard(order)));
     else world.tell(user, 'job:unlisted', { id });
   }

@@ -8,11 +8,13 @@ import { useServer } from '../support/useServer';
 const UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 const INSTANT = /\d{4}-\d\d-\d\dT[\d:.]+(Z|[+-]\d\d:\d\d)/g;
 
-/** Leaves out times and hand-offs, which the fake lacks, and numbers ids as they first appear. */
+/** Leaves out times, tokens and hand-offs (the fake has none), and numbers ids as they first appear. */
 function normalized(transcript) {
   const ids = new Map();
   const numbered = (id) => ids.get(id) ?? ids.set(id, `id-${ids.size}`).get(id);
-  const text = JSON.stringify(transcript, (name, value) => (name === 'handoffs' ? undefined : value));
+  const text = JSON.stringify(transcript, (name, value) =>
+    ['token', 'handoffs'].includes(name) ? undefined : value,
+  );
   return JSON.parse(text.replace(INSTANT, 'time').replace(UUID, numbered));
 }
 
