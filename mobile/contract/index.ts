@@ -13,6 +13,7 @@ export * from './rules/money';
 export * from './rules/people';
 export * from './rules/price';
 export * from './rules/route';
+export * from './rules/room';
 export * from './rules/settlement';
 export * from './rules/status';
 export * from './rules/time';

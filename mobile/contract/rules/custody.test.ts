@@ -79,8 +79,8 @@ test('the wait at the drop-off turns into the way back after five minutes', () =
 test('an item that someone else took is not said to be with the recipient', () => {
   const details = { outcome: 'handed_over', party: 'recipient', byCode: false, noCodeReason: 'someone_else' };
   const lines = timeline([...CARRIED, [20, 'delivered', details]]);
-  expect(lines[0]).toBe('With someone there for Alex');
-  expect(lines.at(-1)).toBe('Riley handed it to someone there for Alex (20 · not confirmed by code)');
+  expect(lines[0]).toBe('With someone else');
+  expect(lines.at(-1)).toBe('Riley handed it to someone else (20 · not confirmed by code)');
 });
 
 test('an order without codes says nothing of them', () => {

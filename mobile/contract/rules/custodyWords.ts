@@ -35,7 +35,7 @@ export const CUSTODY_WORDS = {
 
   you: 'you',
   anyCourier: 'the courier',
-  standIn: 'someone there for {{name}}',
+  someoneElse: 'someone else',
   ahead: 'About {{time}}',
   current: 'Until {{time}}',
   byCode: '{{time}} · confirmed by code',
@@ -59,7 +59,7 @@ const HOLDERS: Record<CustodyStage, Phrase> = {
   closed: 'lastWithCourier',
 };
 
-const BLANKS = { courier: '', sender: '', recipient: '', name: '', time: '' };
+const BLANKS = { courier: '', sender: '', recipient: '', time: '' };
 
 interface Voice {
   names: Record<Party, string> & { courier?: string };
@@ -82,8 +82,8 @@ export function wordCustody(
 
   function sentence(phrase: Phrase, step?: CustodyStep) {
     const person = (party: Party) => {
-      const name = party === reader ? say('you') : names[party];
-      return step?.party === party && step.noCodeReason === 'someone_else' ? say('standIn', { name }) : name;
+      if (step?.party === party && step.noCodeReason === 'someone_else') return say('someoneElse');
+      return party === reader ? say('you') : names[party];
     };
     const courier = names.courier ?? say('anyCourier');
     const words = say(phrase, { courier, sender: person('sender'), recipient: person('recipient') });

@@ -13,7 +13,8 @@ export type NoCodeReason = (typeof NO_CODE_REASONS)[number];
 
 export const HANDOFF_CODE = new RegExp(`^\\d{${LIMITS.handoffCodeDigits}}$`);
 
-const QR_PREFIX = 'Quadhop code ';
+/** Capitals fit the smallest QR code, which is the easiest to scan off a dim or cracked screen. */
+const QR_PREFIX = 'QUADHOP CODE ';
 
 export const codeToQr = (code: string): string => QR_PREFIX + code;
 

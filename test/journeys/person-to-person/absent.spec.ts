@@ -41,7 +41,7 @@ test('the recipient is absent, so it goes back for a fresh code', async ({
   await expect(button(sam, 'Send it back')).toBeHidden();
   await shotAt(custody(sam), 'p2p-order-returned');
   await glanceAt(alex);
-  await expect(headline(alex)).toHaveText('Returned to Jordan');
+  await expect(headline(alex)).toHaveText('Returned');
   await shot(alex, 'link-returned');
 });
 

@@ -49,13 +49,13 @@ test('without a code the courier gives a reason, and everyone is told the truth'
   await shot(riley, 'p2p-job-no-code');
   await markDelivered(riley, { photo: '' });
 
-  await expect(custody(sam)).toContainText(/handed it to someone there for Alex.*Someone else came for them/);
+  await expect(custody(sam)).toContainText(/handed it to someone else.*Someone else came for them/);
   await shotAt(custody(sam), 'p2p-order-no-code');
   expect((await server.inbox.waitFor(favor.orderer.email, /Riley gave/)).subject).toContain(
     'without its code',
   );
   const alex = await openLink(context, favor.recipient.linkUrl);
-  await expect(alex.getByText('Riley handed it to someone there for you').first()).toBeVisible();
+  await expect(alex.getByText('Riley handed it to someone else')).toHaveCount(2);
   await shot(alex, 'link-someone-else');
 });
 

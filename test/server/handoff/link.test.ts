@@ -138,7 +138,7 @@ describe('both links tell the truth about an order that', () => {
     ending               | from           | ifAbsent    | end                  | toSender                  | toRecipient               | holder
     ${'was handed over'} | ${'picked_up'} | ${'return'} | ${handOver}          | ${'Delivered'}            | ${'Delivered'}            | ${'With you'}
     ${'was left'}        | ${'picked_up'} | ${'leave'}  | ${unmet('left')}     | ${'Left at the drop-off'} | ${'Left for you'}         | ${'At the drop-off'}
-    ${'came back'}       | ${'picked_up'} | ${'return'} | ${unmet('returned')} | ${'Brought back'}         | ${'Returned to Jordan'}   | ${'With Jordan'}
+    ${'came back'}       | ${'picked_up'} | ${'return'} | ${unmet('returned')} | ${'Brought back'}         | ${'Returned'}             | ${'With Jordan'}
     ${'was cancelled'}   | ${'accepted'}  | ${'return'} | ${cancel}            | ${'Cancelled'}            | ${'Cancelled'}            | ${'With Jordan'}
     ${'expired'}         | ${'open'}      | ${'return'} | ${expire}            | ${'No courier was found'} | ${'No courier was found'} | ${'With Jordan'}
     ${'was closed'}      | ${'picked_up'} | ${'return'} | ${close}             | ${'Not delivered'}        | ${'Not delivered'}        | ${'Last with Riley'}

@@ -5,6 +5,7 @@ import {
   END_OF,
   firstName,
   isExpected,
+  isRoomNumber,
   mayComeBack,
   minutesUntil,
   presenceTime,
@@ -13,6 +14,7 @@ import {
   type Instant,
   type OrderCore,
   type Party,
+  type Spot,
 } from '@quadhop/contract';
 import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
@@ -41,6 +43,9 @@ function presentSteps({ status, outcome }: OrderCore) {
   );
 }
 
+const placeName = ({ name, detail }: Spot) =>
+  detail ? `${name}, ${isRoomNumber(detail) ? 'room ' : ''}${detail}` : name;
+
 function codeTitle(order: OrderCore, party: Party) {
   if (party === 'recipient') return 'Show this when you have the item';
   return mayComeBack(order) ? 'Show this new code when you have it back' : 'Show this when you hand it over';
@@ -54,7 +59,6 @@ export function presentLink(link: Link, row: DetailRow) {
 
   const { party: reader } = link;
   const order = presentCore(row);
-  const spot = order[END_OF[reader]];
   const expected = isExpected(order, reader);
   const own = expected ? row.handoffs.find((handoff) => handoff.party === reader) : undefined;
   const names = {
@@ -65,6 +69,13 @@ export function presentLink(link: Link, row: DetailRow) {
   };
 
   const custody = custodyOf(row, now);
+  const timeline = wordCustody(custody, {
+    names,
+    reader,
+    clock,
+    fill: (phrase, values) =>
+      CUSTODY_WORDS[phrase].replace(/{{(\w+)}}/g, (_, name: keyof typeof values) => values[name]),
+  });
   const calledOff = CALLED_OFF.includes(custody.stage);
   const ahead = custody.steps.filter((step) => step.state === 'ahead');
   const arrivesAt = ahead.at(reader === 'sender' ? 0 : -1)?.at;
@@ -74,7 +85,8 @@ export function presentLink(link: Link, row: DetailRow) {
       ...names,
       courier: names.courier ?? 'The courier',
       reader,
-      place: [spot.name, spot.detail].filter(Boolean).join(', '),
+      place: placeName(order[END_OF[reader]]),
+      latest: timeline.lines.at(-1)?.title ?? '',
       ifAbsent: order.ifAbsent,
       arrival: arrivesAt ? { time: clock(arrivesAt), minutes: minutesUntil(arrivesAt, now) } : null,
     }),
@@ -87,13 +99,7 @@ export function presentLink(link: Link, row: DetailRow) {
     expected,
     told: own?.presence && { here: own.presence.inMinutes === 0, time: clock(presenceTime(own.presence)) },
     note: own?.presence?.note ?? '',
-    ...wordCustody(custody, {
-      names,
-      reader,
-      clock,
-      fill: (phrase, values) =>
-        CUSTODY_WORDS[phrase].replace(/{{(\w+)}}/g, (_, name: keyof typeof values) => values[name]),
-    }),
+    ...timeline,
     updated: clock(now),
   };
 }

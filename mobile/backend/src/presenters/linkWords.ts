@@ -5,6 +5,8 @@ interface Facts extends Record<Party | 'orderer' | 'courier', string> {
   /** The reader's own end. */
   place: string;
   ifAbsent: IfAbsent;
+  /** The timeline's last line, which knows who really took the item. */
+  latest: string;
   /** The estimated arrival at the reader's end, or at the drop-off once they have handed it over. */
   arrival: { time: string; minutes: number } | null;
 }
@@ -30,7 +32,7 @@ export function linkNews(stage: CustodyStage, facts: Facts): News {
   const news: Record<CustodyStage, News> = {
     finding: {
       headline: 'Finding a courier',
-      lead: either('A student will collect it from you', `A student will bring it from ${sender}`),
+      lead: either('A student will collect it', 'A student will bring it to you'),
       more: `They will come to ${place}`,
     },
     paused: {
@@ -60,7 +62,7 @@ export function linkNews(stage: CustodyStage, facts: Facts): News {
     },
     handed_over: {
       headline: 'Delivered',
-      lead: `${courier} handed it over`,
+      lead: facts.latest,
       more: either('There is nothing more to do.', `At ${place}`),
     },
     left: {
@@ -69,9 +71,9 @@ export function linkNews(stage: CustodyStage, facts: Facts): News {
       more: `${orderer} has a photo of where it is.`,
     },
     returned: {
-      headline: either('Brought back', `Returned to ${sender}`),
-      lead: `Nobody came, so ${courier} took it back`,
-      more: askOrderer,
+      headline: either('Brought back', 'Returned'),
+      lead: facts.latest,
+      more: `Nobody came to the drop-off. ${askOrderer}`,
     },
     cancelled: { headline: 'Cancelled', lead: 'No courier is coming', more: askOrderer },
     expired: { headline: 'No courier was found', lead: 'Nobody took the job in time', more: askOrderer },

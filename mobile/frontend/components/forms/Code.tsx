@@ -76,6 +76,8 @@ export function CodeInput({ label, length, value, onChange, onComplete, error, a
           inputMode="numeric"
           autoComplete="one-time-code"
           caretHidden
+          // A refused code is typed over, not erased digit by digit.
+          selectTextOnFocus={value.length === length}
           style={styles.input}
         />
       </View>

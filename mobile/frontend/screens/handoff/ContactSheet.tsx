@@ -13,7 +13,7 @@ import { FormField } from '@/components/forms';
 import { Button, Sheet, Strip } from '@/components/ui';
 import { useDialog } from '@/context/DialogContext';
 import { useApiMutation } from '@/hooks/useApiMutation';
-import { putErrorOnForm } from '@/services/formErrors';
+import { useSubmit } from '@/hooks/useSubmit';
 import { contactInputs } from './contactInputs';
 import { handoffOf } from './people';
 import { useKeepOrder } from './useKeepOrder';
@@ -46,15 +46,11 @@ export function ContactSheet({ order, party, onClose }: ContactSheetProps) {
   const { errors, isDirty, isSubmitting } = form.formState;
   const phone = parsePhone(useWatch({ control, name: 'phone' })) ?? formerPhone;
 
-  const save = form.handleSubmit(async (correction) => {
-    try {
-      const corrected = await correctContact.mutateAsync({ id: order.id, ...correction });
-      onClose();
-      if (handoffOf(corrected, party)?.linkUrl !== handoffOf(order, party)?.linkUrl)
-        void link.offerNew(corrected);
-    } catch (error) {
-      putErrorOnForm(form, error);
-    }
+  const save = useSubmit(form, async (correction) => {
+    const corrected = await correctContact.mutateAsync({ id: order.id, ...correction });
+    onClose();
+    if (handoffOf(corrected, party)?.linkUrl !== handoffOf(order, party)?.linkUrl)
+      void link.offerNew(corrected);
   });
 
   async function leave() {

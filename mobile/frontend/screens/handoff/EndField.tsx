@@ -50,7 +50,7 @@ export function EndField({ form, party }: { form: RequestForm; party: Party }) {
   );
 
   return (
-    <Column gap="xs" role="group" aria-label={label}>
+    <Column gap="sm" role="group" aria-label={label}>
       <InfoRow
         icon={icon}
         label={label}

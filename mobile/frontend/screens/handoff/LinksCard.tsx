@@ -1,4 +1,11 @@
-import { isActive, isExpected, type HandoffView, type OrderView, type Party } from '@quadhop/contract';
+import {
+  formatPhone,
+  isActive,
+  isExpected,
+  type HandoffView,
+  type OrderView,
+  type Party,
+} from '@quadhop/contract';
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow } from '@/components/cards';
 import { Avatar, Badge, Button, Column, IconButton, Row, SectionTitle } from '@/components/ui';
@@ -32,7 +39,12 @@ function Friend({ order, handoff, onCorrect }: LinksCardProps & { handoff: Hando
       'replace' as const,
     ];
     const options = actions.map((value) => ({ value, label: t(`links.menu.${value}`) }));
-    const action = await dialog.choose({ title: name, options });
+    const action = await dialog.choose({
+      icon: 'user',
+      title: order[`${party}Name`] ?? name,
+      message: formatPhone(order[`${party}Phone`] ?? ''),
+      options,
+    });
     if (action === 'correct') onCorrect(party);
     else if (action === 'replace') await link.replace(order);
     else if (action) await link.send(order, action);
@@ -84,7 +96,7 @@ export function LinksCard({ order, onCorrect }: LinksCardProps) {
   const friends = order.handoffs.filter(({ party, linkUrl }) => linkUrl && party !== order.ordererIs);
   if (friends.length === 0) return null;
   return (
-    <Card label={t('links.title')}>
+    <Card divided label={t('links.title')}>
       <SectionTitle title={t('links.title')} hint={t('links.hint', { count: friends.length })} />
       {friends.map((handoff) => (
         <Friend key={handoff.party} order={order} handoff={handoff} onCorrect={onCorrect} />

@@ -7,7 +7,7 @@ import { FormChips, FormField } from '@/components/forms';
 import { Button, Strip, Text } from '@/components/ui';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useOnline } from '@/hooks/useOnline';
-import { putErrorOnForm } from '@/services/formErrors';
+import { useSubmit } from '@/hooks/useSubmit';
 import { formatTime } from '@/services/time';
 import { handoffOf } from './people';
 import { useKeepOrder } from './useKeepOrder';
@@ -28,10 +28,8 @@ export function PresenceCard({ order, party, onCorrect }: PresenceCardProps) {
     defaultValues: { inMinutes: 0, note: told?.note ?? '' },
   });
   const { control, formState } = form;
-  const tell = useApiMutation('tellPresence', {
-    onSuccess: useKeepOrder(),
-    onError: (error) => putErrorOnForm(form, error),
-  });
+  const tell = useApiMutation('tellPresence', { onSuccess: useKeepOrder() });
+  const send = useSubmit(form, (answer) => tell.mutateAsync({ id: order.id, ...answer }));
 
   const title = t('own.tell', { name: order.courier?.firstName ?? t('custody.anyCourier') });
   const words =
@@ -61,13 +59,7 @@ export function PresenceCard({ order, party, onCorrect }: PresenceCardProps) {
         placeholder={t('own.notePlaceholder')}
       />
       {!!formState.errors.root?.message && <Strip tone="danger" text={formState.errors.root.message} />}
-      <Button
-        small
-        label={t('own.send')}
-        busy={tell.isPending}
-        disabled={!online}
-        onPress={form.handleSubmit((answer) => tell.mutate({ id: order.id, ...answer }))}
-      />
+      <Button small label={t('own.send')} busy={tell.isPending} disabled={!online} onPress={send} />
       {told && words && (
         <Strip tone="success" text={told.note ? t('presence.withNote', { words, note: told.note }) : words} />
       )}

@@ -65,6 +65,12 @@ export function ProofField({ job, party, value, onChange, error, triesLeft }: Pr
     );
   }
 
+  const warning = tries < allTries && t('proof.triesLeft', { count: tries });
+  const hint = t(party === 'sender' && mayComeBack(job) ? 'proof.freshHint' : 'proof.hint', {
+    name: nameOf(job, party),
+    digits: LIMITS.handoffCodeDigits,
+  });
+
   return (
     <Column>
       <CodeInput
@@ -74,18 +80,11 @@ export function ProofField({ job, party, value, onChange, error, triesLeft }: Pr
         onChange={takeDigits}
         // iOS's number pad has no key that closes it.
         onComplete={() => Keyboard.dismiss()}
-        error={error}
+        error={error && value && warning ? t('proof.refused', { error, triesLeft: warning }) : error}
       />
-      {tries < allTries ? (
-        <Text variant="caption" weight="medium" color="warning" align="center" aria-live="polite">
-          {t('proof.triesLeft', { count: tries })}
-        </Text>
-      ) : (
-        <Text variant="caption" color="muted" align="center">
-          {t(party === 'sender' && mayComeBack(job) ? 'proof.freshHint' : 'proof.hint', {
-            name: nameOf(job, party),
-            digits: LIMITS.handoffCodeDigits,
-          })}
+      {!error && (
+        <Text variant="caption" color={warning ? 'warning' : 'muted'} align="center">
+          {warning || hint}
         </Text>
       )}
       <Row>
