@@ -1,11 +1,10 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+import { button, textbox } from './account';
 import { attachPhoto } from './phone';
 
 type Name = string | RegExp;
 
-export const button = (within: Page | Locator, name: Name) =>
-  within.getByRole('button', { name, exact: true });
-export const textbox = (page: Page, name: Name) => page.getByRole('textbox', { name, exact: true });
+export { button, textbox };
 export const choice = (page: Page, name: Name) => page.getByRole('radio', { name, exact: true });
 export const alert = (page: Page, text: Name) => page.getByRole('alert').filter({ hasText: text });
 

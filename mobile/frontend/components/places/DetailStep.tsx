@@ -9,7 +9,7 @@ import { FormChips, FormField, FormSwitch } from '@/components/forms';
 import { Strip } from '@/components/ui';
 import { Body } from '@/components/ui/Body';
 import { useSaveLocation } from '@/hooks/useLocations';
-import { putErrorOnForm } from '@/services/formErrors';
+import { useSubmit } from '@/hooks/useSubmit';
 import { newKey } from '@/services/keys';
 import { spotAtLocation, type ChosenSpot } from './spot';
 import { StepButtons } from './StepButtons';
@@ -40,15 +40,11 @@ export function DetailStep({ spot, presets, onBack, onDone }: DetailStepProps) {
   const saving = useWatch({ control, name: 'save' });
   const spots = presets ?? [t('detail.entrance'), t('detail.lobby'), t('detail.desk')];
 
-  const confirm = form.handleSubmit(async ({ room, save, label }) => {
+  const confirm = useSubmit(form, async ({ room, save, label }) => {
     if (!save) return onDone({ ...spot, detail: room || null });
     const { name: building, lat, lng } = spot;
-    try {
-      const location = { id, label: label || building.slice(0, LIMITS.nameChars), building, room, lat, lng };
-      onDone(spotAtLocation(await saveLocation.mutateAsync(location)));
-    } catch (error) {
-      putErrorOnForm(form, error);
-    }
+    const location = { id, label: label || building.slice(0, LIMITS.nameChars), building, room, lat, lng };
+    onDone(spotAtLocation(await saveLocation.mutateAsync(location)));
   });
 
   return (

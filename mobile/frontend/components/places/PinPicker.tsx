@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MapView } from '@/components/map';
 import { Button, Column, Strip } from '@/components/ui';
+import { makeStyles, space } from '@/constants/theme';
 import { useDevice } from '@/context/DeviceContext';
 import { useDevicePosition, type DevicePosition } from '@/hooks/useDevicePosition';
 import { useCampus } from '@/hooks/useMe';
@@ -19,6 +20,7 @@ interface PinPickerProps {
 /** Fills a sheet or screen that does not scroll. */
 export function PinPicker({ value, label, kind, onChange }: PinPickerProps) {
   const { t } = useTranslation('request');
+  const styles = useStyles();
   const campus = useCampus();
   const { apps } = useDevice();
   const { data: places } = usePlaces();
@@ -43,13 +45,24 @@ export function PinPicker({ value, label, kind, onChange }: PinPickerProps) {
 
   return (
     <Column fill gap="sm">
-      <MapView
-        height="fill"
-        area={campus}
-        places={places}
-        pins={value ? [{ lat: value.lat, lng: value.lng, kind, label: label || t('pin.unnamed') }] : []}
-        onPick={pick}
-      />
+      <Column fill>
+        <MapView
+          height="fill"
+          area={campus}
+          places={places}
+          pins={value ? [{ lat: value.lat, lng: value.lng, kind, label: label || t('pin.unnamed') }] : []}
+          onPick={pick}
+        />
+        <Button
+          small
+          variant="outline"
+          icon="crosshair"
+          label={t('pin.locate')}
+          busy={locating}
+          onPress={pinMyLocation}
+          style={styles.locate}
+        />
+      </Column>
       {value && !isInsideArea(campus, value) && <Strip tone="danger" text={ERRORS.outside_area[1]} />}
       {source === 'unavailable' && <Strip tone="warning" text={t('pin.unavailable')} />}
       {source === 'denied' && (
@@ -61,14 +74,17 @@ export function PinPicker({ value, label, kind, onChange }: PinPickerProps) {
           }
         />
       )}
-      <Button
-        small
-        variant="outline"
-        icon="crosshair"
-        label={t('pin.locate')}
-        busy={locating}
-        onPress={pinMyLocation}
-      />
     </Column>
   );
 }
+
+const useStyles = makeStyles(({ colors }) => ({
+  // The lower corners hold the zoom buttons and the tiles' credit.
+  locate: {
+    position: 'absolute',
+    top: space.sm,
+    left: space.sm,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+}));

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ListRow } from '@/components/cards';
 import { SearchField } from '@/components/forms';
-import { Column, StateView, Text } from '@/components/ui';
-import { space } from '@/constants/theme';
+import { Column, IconCircle, StateView, Text } from '@/components/ui';
+import { sizes, space } from '@/constants/theme';
 import { queryState } from '@/services/queryState';
 import { searchPlaces } from './searchPlaces';
 import { useSpotChoices, type SpotChoice, type SpotKind } from './useSpotChoices';
@@ -44,8 +44,7 @@ export function SpotList({ kind, prefer, typed, onType, onChoose, onPin }: SpotL
           onPin && (
             <View style={styles.row}>
               <ListRow
-                gradient
-                icon="map"
+                leading={<IconCircle gradient icon="map" size={sizes.target} />}
                 lines={1}
                 title={t('spot.dropPin')}
                 subtitle={query ? t('spot.dropPinFor', { name: query }) : t('spot.dropPinHint')}

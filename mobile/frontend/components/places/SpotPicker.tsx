@@ -44,7 +44,7 @@ function Steps({ title, kind, value, prefer, askDetail, detailPresets, onChange,
   function choose(chosen: ChosenSpot) {
     if (!askDetail || chosen.detail || chosen.locationId || !isInsideArea(campus, chosen))
       return finish(chosen);
-    setSpot(chosen);
+    setSpot(chosen.name === value?.name ? { ...chosen, detail: value.detail } : chosen);
     setStep('detail');
   }
 

@@ -4,8 +4,9 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Header, Screen } from '@/components/navigation';
-import { EmptyState, StateView, Strip } from '@/components/ui';
+import { Column, EmptyState, IconButton, StateView, Strip } from '@/components/ui';
 import { space } from '@/constants/theme';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { ScreenProps } from '@/navigation/params';
 import { queryState } from '@/services/queryState';
 import { Bubble } from './Bubble';
@@ -24,6 +25,7 @@ export function ChatScreen({ route: { params } }: ScreenProps<'Chat'>) {
 
 function Chat({ id }: { id: string }) {
   const { t } = useTranslation('order');
+  const navigation = useAppNavigation();
   const list = useRef<FlashListRef<ChatMessage>>(null);
   const { role, order, other, jobEnded } = useChatOrder(id);
   const { query, messages, send, retry, remove } = useChat(id);
@@ -46,7 +48,21 @@ function Chat({ id }: { id: string }) {
   return (
     <Screen
       scroll={false}
-      header={<Header back title={other?.firstName ?? t('chat.title')} subtitle={subtitle} />}
+      header={
+        <Header
+          back
+          title={other?.firstName ?? t('chat.title')}
+          subtitle={subtitle}
+          trailing={
+            <IconButton
+              variant="header"
+              icon="flag"
+              label={t('orderDetail.report')}
+              onPress={() => navigation.navigate('Report', { orderId: id })}
+            />
+          }
+        />
+      }
       footer={
         order &&
         (open ? (
@@ -57,14 +73,16 @@ function Chat({ id }: { id: string }) {
       }
     >
       {messages.length === 0 ? (
-        <StateView
-          {...queryState(query)}
-          empty={{
-            icon: 'message-circle',
-            title: t('chat.empty'),
-            message: open ? t('chat.emptyHint') : undefined,
-          }}
-        />
+        <Column fill justify="center">
+          <StateView
+            {...queryState(query)}
+            empty={{
+              icon: 'message-circle',
+              title: t('chat.empty'),
+              message: open ? t('chat.emptyHint') : undefined,
+            }}
+          />
+        </Column>
       ) : (
         <FlashList
           ref={list}

@@ -2,7 +2,7 @@ import { isRefusal, MessageView } from '@quadhop/contract';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useMemo, useState } from 'react';
 import { z } from 'zod';
-import { useAccount } from '@/context/SessionContext';
+import { useApiMutation } from '@/hooks/useApiMutation';
 import { useStored } from '@/hooks/useStored';
 import { newKey } from '@/services/keys';
 import type { Slot } from '@/services/storage';
@@ -24,7 +24,8 @@ const OUTBOX: Slot<MessageView[]> = {
 
 /** Messages stay on the device until the server has them. Each is sent under its own id, so a retry adds no copy. */
 export function useOutbox(orderId: string) {
-  const { call } = useAccount();
+  // A scope sends them one at a time, so they arrive in the order written.
+  const { mutateAsync: post } = useApiMutation('sendMessage', { scope: { id: `chat:${orderId}` } });
   const queries = useQueryClient();
   const [kept, stored] = useStored(OUTBOX);
   const [attempts, setAttempts] = useState<Record<string, Attempt>>({});
@@ -41,13 +42,13 @@ export function useOutbox(orderId: string) {
       note({ unsent: 'sending' });
       try {
         await stored.update((all) => [...all.filter((other) => other.id !== id), message]);
-        addMessage(queries, await call('sendMessage', { id: orderId, key: id, body }));
+        addMessage(queries, await post({ id: orderId, key: id, body }));
         await remove(message);
       } catch (error) {
         note({ unsent: 'failed', refusal: isRefusal(error) ? error.message : undefined });
       }
     },
-    [call, orderId, queries, remove, stored],
+    [post, orderId, queries, remove, stored],
   );
 
   const unsent = useMemo(

@@ -16,11 +16,12 @@ function Tile({ type, wide }: { type: OrderType; wide?: boolean }) {
   const title = t(`common:orderType.${type}`);
   const hint = t(`home.tile.${type}`);
   const badge = draft && isStarted(draft.values) && <Badge tone="warning" label={t('home.draft')} />;
+  const label = [title, hint, badge && t('home.draft')].filter(Boolean).join('. ');
   const open = () => navigation.navigate('NewRequest', { type });
 
   if (wide) {
     return (
-      <Card onPress={open} style={styles.wide}>
+      <Card label={label} onPress={open} style={styles.wide}>
         <ListRow
           gradient
           chevron
@@ -33,7 +34,7 @@ function Tile({ type, wide }: { type: OrderType; wide?: boolean }) {
     );
   }
   return (
-    <Card onPress={open} style={styles.tile}>
+    <Card label={label} onPress={open} style={styles.tile}>
       <Row align="flex-start" justify="space-between" gap="xs">
         <IconCircle gradient icon={orderTypeIcons[type]} />
         {badge}

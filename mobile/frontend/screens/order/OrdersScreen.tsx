@@ -1,31 +1,24 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { CardList } from '@/components/cards/CardList';
 import { Header, Screen } from '@/components/navigation';
 import { Column, SectionTitle, StateView } from '@/components/ui';
-import { space } from '@/constants/theme';
 import type { TabProps } from '@/navigation/params';
 import { ActiveOrderCard, PastOrderCard } from './OrderCards';
 import { useOrders } from './useOrders';
 
 export function OrdersScreen({ navigation }: TabProps<'Orders'>) {
   const { t } = useTranslation('order');
-  const { active, past, none, state, loadMore } = useOrders();
+  const { active, past, none, state, loadMore, refetch } = useOrders();
   const action = { label: t('orders.start'), onPress: () => navigation.navigate('Home') };
 
   return (
     <Screen scroll={false} header={<Header title={t('orders.title')} subtitle={t('orders.subtitle')} />}>
-      <FlashList
+      <CardList
         data={past}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
-          <View style={styles.row}>
-            <PastOrderCard order={item} />
-          </View>
-        )}
+        renderItem={({ item }) => <PastOrderCard order={item} />}
         onEndReached={loadMore}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.list}
+        onRefresh={refetch}
         ListHeaderComponent={
           <Column>
             {active.length > 0 && <SectionTitle title={t('orders.active')} />}
@@ -45,5 +38,3 @@ export function OrdersScreen({ navigation }: TabProps<'Orders'>) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ list: { padding: space.lg }, row: { paddingTop: space.md } });

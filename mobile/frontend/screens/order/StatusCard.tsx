@@ -2,10 +2,11 @@ import { hasPassed, type OrderView } from '@quadhop/contract';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/cards';
 import { OrderSteps } from '@/components/order';
-import { Button, SectionTitle, Strip, Text } from '@/components/ui';
+import { Button, Photo, SectionTitle, Strip, Text } from '@/components/ui';
 import { useDialog } from '@/context/DialogContext';
 import { useNow } from '@/hooks/useNow';
 import { useOnline } from '@/hooks/useOnline';
+import { usePhotoSource } from '@/hooks/usePhotoSource';
 import { PresenceStrip } from '@/screens/handoff/PresenceStrip';
 import { errorMessage } from '@/services/errorMessage';
 import { CancelButton } from './CancelButton';
@@ -16,6 +17,8 @@ import { useOrderAction } from './useOrderAction';
 export function StatusCard({ order }: { order: OrderView }) {
   const { t } = useTranslation('order');
   const now = useNow();
+  const sourceOf = usePhotoSource();
+  const leftAt = order.outcome === 'left' && order.attachments.find(({ kind }) => kind === 'dropoff');
   const closedBecause = lastEvent(order, 'cancelled')?.actor === 'operator' && order.cancelReason;
   return (
     <Card label={t('orderDetail.status')}>
@@ -25,6 +28,7 @@ export function StatusCard({ order }: { order: OrderView }) {
         <OrderSteps order={order} />
       )}
       <Strip {...turnOf(order, now)} />
+      {leftAt && <Photo wide size={140} source={sourceOf(leftAt.url)} label={t('orderDetail.whereLeft')} />}
       <PresenceStrip order={order} />
       {!!closedBecause && (
         <Text color="muted">{t('orderDetail.closedBecause', { reason: closedBecause })}</Text>

@@ -1,4 +1,4 @@
-import { formatCents, type EventView, type OrderView } from '@quadhop/contract';
+import { formatCents, type EventKind, type EventView, type OrderView } from '@quadhop/contract';
 import { isSameDay } from 'date-fns/isSameDay';
 import { View } from 'react-native';
 import { Card } from '@/components/cards';
@@ -9,6 +9,17 @@ import { formatDay, formatTime } from '@/services/time';
 import { courierName } from './turn';
 
 const t = i18n.getFixedT(null, 'order');
+
+/** A person-to-person order has these under "Who has it". */
+const TOLD_AS_CUSTODY: EventKind[] = [
+  'accepted',
+  'released',
+  'picked_up',
+  'nobody_there',
+  'delivered',
+  'cancelled',
+  'expired',
+];
 
 function describe(
   { kind, actor, amountCents = 0, giveBackReason, outcome }: EventView,
@@ -30,7 +41,10 @@ function describe(
 
 export function Timeline({ order }: { order: OrderView }) {
   const styles = useStyles();
+  const betweenPeople = order.type === 'person_to_person';
   const { events } = order;
+  const shown = events.filter(({ kind }) => !(betweenPeople && TOLD_AS_CUSTODY.includes(kind)));
+  if (betweenPeople && shown.length <= 1) return null;
   // What came before the last release was another courier's doing.
   const lastRelease = events.map(({ kind }) => kind).lastIndexOf('released');
 
@@ -38,8 +52,9 @@ export function Timeline({ order }: { order: OrderView }) {
     <Card label={t('timeline.title')}>
       <SectionTitle title={t('timeline.title')} hint={formatDay(order.createdAt)} />
       <View role="list">
-        {events.map((event, index) => {
-          const latest = index === events.length - 1;
+        {shown.map((event) => {
+          const index = events.indexOf(event);
+          const latest = event === shown.at(-1);
           return (
             <Row key={index} role="listitem" accessible align="stretch">
               <View style={styles.track}>

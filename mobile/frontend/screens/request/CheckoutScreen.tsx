@@ -1,11 +1,11 @@
-import { formatCents, isRefusal, quoteTrip, type Output } from '@quadhop/contract';
+import { formatCents, isRefusal, quoteTrip, totalHold, type Output } from '@quadhop/contract';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { Card } from '@/components/cards';
 import { Header, Screen } from '@/components/navigation';
 import { CardRow, DebtCard, HoldRows, needsAnotherCard, TipPicker } from '@/components/payment';
-import { Button, EmptyState, SectionTitle, Strip } from '@/components/ui';
+import { EmptyState, SectionTitle, Strip } from '@/components/ui';
 import { useLocations } from '@/hooks/useLocations';
 import { useCampus, useMe } from '@/hooks/useMe';
 import { useOnline } from '@/hooks/useOnline';
@@ -16,6 +16,7 @@ import { errorMessage } from '@/services/errorMessage';
 import { ClosedCampusStrip } from './ClosedCampusStrip';
 import type { Draft } from './draft';
 import { orderRequest, type FinishedValues } from './orderRequest';
+import { PriceBar } from './PriceBar';
 import { TypedEstimate } from './requestRules';
 import { RequestSummary } from './RequestSummary';
 import { useDraft } from './useDraft';
@@ -85,6 +86,7 @@ function Checkout({ header, draft, values, formQuote, onEdit }: CheckoutProps) {
   const itemCostEstimateCents = TypedEstimate.safeParse(values.estimate).data ?? 0;
   const price = { ...(requoted ?? formQuote), itemCostEstimateCents, tipCents: draft.tipCents };
   const failure = card ? error : addCard.error;
+  const inDoubt = draft.unanswered && !isPending && !isRefusal(failure);
 
   useEffect(() => {
     if (needsAnotherCard(error)) scroller.current?.scrollToEnd();
@@ -96,25 +98,28 @@ function Checkout({ header, draft, values, formQuote, onEdit }: CheckoutProps) {
     if (isRefusal(error, 'amount_changed')) reset();
   }
 
+  const placing = {
+    label: t('checkout.place'),
+    busy: isPending,
+    disabled: !online || !campus.active || tipUnreadable || debts.length > 0,
+    onPress: () => place(orderRequest(draft.key, values, price, locations)),
+  };
+  const addingCard = {
+    label: t('card.add'),
+    busy: addCard.isPending,
+    disabled: !online,
+    onPress: () => addCard.mutate(),
+  };
   const footer = (
     <>
-      {failure && <Strip tone="danger" text={explain(failure)} />}
-      {card ? (
-        <Button
-          label={t('checkout.place')}
-          busy={isPending}
-          disabled={!online || !campus.active || tipUnreadable || debts.length > 0}
-          onPress={() => place(orderRequest(draft.key, values, price, locations))}
-        />
-      ) : (
-        <Button
-          icon="credit-card"
-          label={t('checkout.addCard')}
-          busy={addCard.isPending}
-          disabled={!online}
-          onPress={() => addCard.mutate()}
-        />
-      )}
+      {inDoubt && <Strip tone="warning" text={t('checkout.unanswered')} />}
+      {failure && !inDoubt && <Strip tone="danger" text={explain(failure)} />}
+      <PriceBar
+        label={t('checkout.total')}
+        amount={formatCents(totalHold(price))}
+        caption={t('checkout.heldNow')}
+        action={card ? placing : addingCard}
+      />
     </>
   );
 
@@ -124,7 +129,6 @@ function Checkout({ header, draft, values, formQuote, onEdit }: CheckoutProps) {
       {debts.map((debt) => (
         <DebtCard key={debt.id} debt={debt} />
       ))}
-      {draft.unanswered && !isPending && <Strip tone="warning" text={t('checkout.unanswered')} />}
       <RequestSummary values={values} locked={isPending} onEdit={onEdit} />
       <SectionTitle title={t('checkout.tipTitle')} hint={t('checkout.tipHint')} />
       <TipPicker startCents={draft.tipCents} disabled={isPending} onChange={changeTip} />
@@ -135,9 +139,11 @@ function Checkout({ header, draft, values, formQuote, onEdit }: CheckoutProps) {
         icon="shield"
         text={t(itemCostEstimateCents > 0 ? 'checkout.chargedForItems' : 'checkout.chargedAtDelivery')}
       />
-      <Card>
-        <CardRow onChanged={reset} />
-      </Card>
+      {card && debts.length === 0 && (
+        <Card>
+          <CardRow onChanged={reset} />
+        </Card>
+      )}
     </Screen>
   );
 }

@@ -1,12 +1,10 @@
 import { feeForDistance, formatCents, formatDistance, quoteTrip } from '@quadhop/contract';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button, Column, Row, Text } from '@/components/ui';
-import { space } from '@/constants/theme';
 import { useCampus } from '@/hooks/useMe';
 import { useOnline } from '@/hooks/useOnline';
 import type { RequestForm } from './draft';
+import { PriceBar } from './PriceBar';
 
 const SHORTEST_TRIP_METERS = 1;
 
@@ -23,23 +21,14 @@ export function QuoteBar({ form: { control }, onPress }: { form: RequestForm; on
       : t('form.feeFrom', { amount: formatCents(feeForDistance(SHORTEST_TRIP_METERS)) });
 
   return (
-    <Row gap="sm">
-      <Column fill gap="none" role="group" aria-label={t('form.quote')} aria-live="polite">
-        <Text variant="title" color={quote ? 'text' : 'muted'}>
-          {quote ? formatCents(quote.feeCents) : unquoted}
-        </Text>
-        <Text variant="caption" color="muted">
-          {quote ? t('form.fee', { distance: formatDistance(quote.distanceMeters) }) : t('form.feeUnknown')}
-        </Text>
-      </Column>
-      <Button
-        label={t('form.next')}
-        disabled={!online || !campus.active}
-        onPress={onPress}
-        style={styles.next}
-      />
-    </Row>
+    <PriceBar
+      label={t('form.quote')}
+      amount={quote ? formatCents(quote.feeCents) : unquoted}
+      caption={
+        quote ? t('form.fee', { distance: formatDistance(quote.distanceMeters) }) : t('form.feeUnknown')
+      }
+      muted={!quote}
+      action={{ label: t('form.next'), disabled: !online || !campus.active, onPress }}
+    />
   );
 }
-
-const styles = StyleSheet.create({ next: { flexGrow: 0.15, maxWidth: '60%', paddingHorizontal: space.lg } });

@@ -5,6 +5,8 @@ import {
   type Args,
   type LocationView,
   type OrderView,
+  type Spot,
+  type SpotInput,
 } from '@quadhop/contract';
 import type { Price } from '@/components/payment/HoldRows';
 import { isSameSpot, spotAtLocation, type ChosenSpot } from '@/components/places/spot';
@@ -67,6 +69,12 @@ const COPIED = [
   'useCodes',
 ] as const;
 
+/** The server copies a campus place as it is now, which may not be as the draft kept it. */
+function isAt(spot: Spot, asked: SpotInput): boolean {
+  const samePlace = asked.placeId && asked.placeId === spot.placeId;
+  return isSameSpot(spot, { ...spot, ...(!samePlace && asked), detail: asked.detail || null });
+}
+
 /** A repeated key gets the first order back, whatever was edited in between. */
 export function fulfils(order: OrderView, args: Args<'createOrder'>): boolean {
   const request = OrderRequest.parse(args);
@@ -77,8 +85,7 @@ export function fulfils(order: OrderView, args: Args<'createOrder'>): boolean {
       (name) => request[name] === undefined || (request[name] || null) === (order[name] || null),
     ) &&
     request.photoIds.every((id) => order.attachments.some(({ url }) => url.endsWith(id))) &&
-    (['pickup', 'dropoff'] as const).every((end) =>
-      isSameSpot(order[end], { ...order[end], ...request[end], detail: request[end].detail || null }),
-    )
+    isAt(order.pickup, request.pickup) &&
+    isAt(order.dropoff, request.dropoff)
   );
 }

@@ -8,9 +8,9 @@ import { useRefresh } from '@/hooks/useApiQuery';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePayingCall } from '@/hooks/usePayingCall';
 import { useUploadPhoto } from '@/hooks/useUploadPhoto';
+import { useKeepOrder } from '@/screens/handoff/useKeepOrder';
 import { isFinalRefusal } from '@/services/backend';
 import { haptics } from '@/services/haptics';
-import { queryKey } from '@/services/queryKeys';
 import { newDraft, type Draft } from './draft';
 import { fulfils } from './orderRequest';
 import { useDraft } from './useDraft';
@@ -21,6 +21,7 @@ export function usePlaceOrder(draft: Draft) {
   const navigation = useAppNavigation();
   const dialog = useDialog();
   const queries = useQueryClient();
+  const keepOrder = useKeepOrder();
   const refresh = useRefresh();
   const call = usePayingCall();
   const upload = useUploadPhoto();
@@ -37,7 +38,7 @@ export function usePlaceOrder(draft: Draft) {
       return { order, isEarlier: draft.unanswered && !(isActive(order.status) && fulfils(order, request)) };
     },
     async onSuccess({ order, isEarlier }) {
-      queries.setQueryData(queryKey('getOrder', { id: order.id }), order);
+      keepOrder(order);
       refresh('listOrders');
       haptics.success();
       navigation.dispatch((state) =>

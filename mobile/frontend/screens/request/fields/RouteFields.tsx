@@ -26,7 +26,6 @@ function EndField({ form, end }: { form: RequestForm; end: 'pickup' | 'dropoff' 
         label={t(`route.${end}.label`)}
         value={field.value && spotLabel(field.value)}
         placeholder={t(`route.${end}.placeholder`)}
-        lines={2}
         onPress={() => setPicking(true)}
       />
       <FieldError error={fieldState.error?.message} />
