@@ -3,9 +3,11 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { CodeInput } from '@/components/forms';
 import { Header, Screen } from '@/components/navigation';
-import { Button, EmptyState, Strip } from '@/components/ui';
+import { Button, Column, Strip, Text } from '@/components/ui';
+import { space } from '@/constants/theme';
 import { useNow } from '@/hooks/useNow';
 import { errorMessage } from '@/services/errorMessage';
 
@@ -17,8 +19,12 @@ function ResendButton({ busy, onPress }: { busy: boolean; onPress(): void }) {
   const now = useNow(1000);
   const [shownAt] = useState(now);
   const count = RESEND_SECONDS - Math.round((+now - +shownAt) / 1000);
-  const label = count > 0 ? t('code.resendIn', { count }) : t('code.resend');
-  return <Button variant="text" label={label} disabled={count > 0} busy={busy} onPress={onPress} />;
+  if (count <= 0) return <Button variant="text" label={t('code.resend')} busy={busy} onPress={onPress} />;
+  return (
+    <Text color="muted" align="center" style={styles.note}>
+      {t('code.resendIn', { count })}
+    </Text>
+  );
 }
 
 interface CodeStepProps {
@@ -70,11 +76,17 @@ export function CodeStep({ email, verify, resend, onBack, closeWhenDone }: CodeS
       header={<Header title={t('code.title')} onBack={onBack} />}
       footer={<Button label={t('code.submit')} busy={check.isPending} onPress={() => submit(code)} />}
     >
-      <EmptyState
-        icon="mail"
-        title={t('code.heading')}
-        message={t('code.sentTo', { email, digits, minutes: WINDOWS.signInCode / MINUTE })}
-      />
+      <Column gap="xs" style={styles.note}>
+        <Text color="muted" align="center">
+          {t('code.sentTo', { digits })}
+        </Text>
+        <Text variant="section" align="center">
+          {email}
+        </Text>
+        <Text color="muted" align="center">
+          {t('code.lasts', { minutes: WINDOWS.signInCode / MINUTE })}
+        </Text>
+      </Column>
       <CodeInput
         autoFocus
         label={t('code.label')}
@@ -90,3 +102,5 @@ export function CodeStep({ email, verify, resend, onBack, closeWhenDone }: CodeS
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ note: { paddingVertical: space.md } });

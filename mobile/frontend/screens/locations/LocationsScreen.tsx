@@ -9,6 +9,7 @@ import { useDialog } from '@/context/DialogContext';
 import { useDeleteLocation, useLocations } from '@/hooks/useLocations';
 import { useCampus } from '@/hooks/useMe';
 import { useNotSaved } from '@/hooks/useNotSaved';
+import { usePlaces } from '@/hooks/usePlaces';
 import type { ScreenProps } from '@/navigation/params';
 import { queryState } from '@/services/queryState';
 
@@ -60,6 +61,7 @@ function LocationRow({ location, onEdit }: { location: LocationView; onEdit(): v
 export function LocationsScreen({ navigation }: ScreenProps<'Locations'>) {
   const { t } = useTranslation('account');
   const campus = useCampus();
+  const { data: places } = usePlaces();
   const query = useLocations();
   const locations = query.data ?? [];
   const pins = locations
@@ -84,7 +86,7 @@ export function LocationsScreen({ navigation }: ScreenProps<'Locations'>) {
           }
         }
       >
-        {pins.length > 0 && <MapView pins={pins} height={170} />}
+        {pins.length > 0 && <MapView pins={pins} area={campus} places={places} height={190} />}
         <Card divided>
           {locations.map((location) => (
             <LocationRow

@@ -32,7 +32,7 @@ export function PinField({ value, label, error, onChange }: PinFieldProps) {
   return (
     <Field label={t('locations.pin')} error={error}>
       <Column gap="sm">
-        {value && <MapView pins={[{ ...value, kind: 'saved', label }]} places={places} />}
+        {value && <MapView pins={[{ ...value, kind: 'saved', label }]} area={campus} places={places} />}
         <Button
           small
           variant="outline"

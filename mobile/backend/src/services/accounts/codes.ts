@@ -72,8 +72,11 @@ export async function checkCode(
 export const redeemCode = <T>(proof: MailCode, work: () => Promise<T>): Promise<T> =>
   transaction(async () => {
     await lockName(proof.addressDigest);
-    if ((await MailCode.destroy({ where: { id: proof.id } })) === 0) throw wrongCode();
-    return work();
+    if (!(await MailCode.findByPk(proof.id))) throw wrongCode();
+    const result = await work();
+    // Last, because a deletion locks the user first and their codes second.
+    await proof.destroy();
+    return result;
   });
 
 /** Cancels what was asked by a user, or for their address. */

@@ -1,5 +1,5 @@
 import { PARTIES, type Party } from '@quadhop/contract';
-import { Handoff, Order, sql, transaction, type User } from '../../models';
+import { Handoff, LOCKED, Order, sql, transaction, type User } from '../../models';
 import { removePhotos } from '../photos/store';
 import { mentionsOf, redact } from './mentions';
 
@@ -41,6 +41,8 @@ export async function anonymizeOrders(user: User, pattern: string): Promise<void
   );
   const all = orders.map(({ id }) => id);
   const placed = orders.filter((order) => order.placed).map(({ id }) => id);
+  // In a fixed order, since the other side may be deleting their account too.
+  await Order.findAll({ where: { id: all }, attributes: ['id'], order: ['seq'], ...LOCKED });
 
   await sql(
     `UPDATE orders SET description = '', note = NULL, cancel_reason = NULL WHERE id = ANY($1)`,
