@@ -21,7 +21,7 @@ interface WorkerFixtures {
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({
   server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    // Playwright reads a fixture's needs from this pattern.
     async ({}, use) => {
       const server = await startTestServer({ liveJobs: true });
       await use(server);

@@ -131,7 +131,7 @@ test('on SIGTERM a request under way is answered, and sockets are let go', async
 
 test('on SIGTERM a job under way is finished', async () => {
   const gate = new EventEmitter();
-  let opened;
+  let opened = Promise.resolve([]);
   const slowProvider = await listen(async (incoming, outgoing) => {
     gate.emit('reached');
     await opened;
