@@ -1,11 +1,12 @@
 import { expect, type Page } from '@playwright/test';
+import { button } from './orderer';
 import { attachPhoto, openTab } from './phone';
 
 type Name = string | RegExp;
 
-const button = (page: Page, name: Name) => page.getByRole('button', { name, exact: true });
+export { button };
 
-/** The cards of Open Jobs, top first. Each is named like "Dining hall: North Dining to Maple Hall". */
+/** The cards of Open Jobs. Each is named like "Dining hall: North Dining to Maple Hall". */
 export const jobCards = (page: Page, name: Name = /: .+ to /) => page.getByRole('group', { name });
 
 /** From any tab, takes the first such job and ends on its screen. */

@@ -1,11 +1,11 @@
 import { formatCents, LIMITS } from '@quadhop/contract';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Segmented } from '@/components/forms';
 import { Header, Screen } from '@/components/navigation';
 import { Text, Touchable } from '@/components/ui';
-import { space } from '@/constants/theme';
+import { makeStyles, space } from '@/constants/theme';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import type { TabProps } from '@/navigation/params';
 import { useMyJobs } from './hooks/useMyJobs';
@@ -36,6 +36,7 @@ export function JobsScreen() {
   const { t } = useTranslation('courier');
   const navigation = useNavigation<Tab['navigation']>();
   const list = useRoute<Tab['route']>().params?.list ?? 'open';
+  const styles = useStyles();
   const open = useOpenJobs();
   const held = useMyJobs().jobs?.length ?? 0;
   const counted = (label: string, count: number) => dotted(label, count > 0 && String(count));
@@ -71,4 +72,13 @@ export function JobsScreen() {
   );
 }
 
-const styles = StyleSheet.create({ lists: { paddingTop: space.lg, paddingHorizontal: space.lg } });
+const useStyles = makeStyles(({ colors }) => ({
+  // It lies over the list's own top padding, so that cards slide under a margin.
+  lists: {
+    zIndex: 1,
+    padding: space.lg,
+    paddingBottom: space.sm,
+    marginBottom: -space.md,
+    backgroundColor: colors.page,
+  },
+}));

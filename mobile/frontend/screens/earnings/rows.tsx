@@ -16,7 +16,7 @@ function Status({ status }: { status: PayoutStatus }) {
 
 function explain(t: TFunction<'courier'>, earning: EarningView): string {
   const { kind, outcome, feeShareCents, tipCents, repaidCents, recoveredCents } = earning;
-  const part = (name: 'fee' | 'tip' | 'repaid' | 'recovered', cents: number) =>
+  const part = (name: 'fee' | 'tip' | 'repaid' | 'recovered' | 'tipLowered', cents: number) =>
     cents > 0 && t(`earnings.${name}`, { amount: formatCents(cents) });
   const lines = {
     delivery: [
@@ -25,7 +25,7 @@ function explain(t: TFunction<'courier'>, earning: EarningView): string {
       outcome && outcome !== 'handed_over' && t(`ending.${outcome}`),
     ],
     cancel: [t('earnings.cancel')],
-    tip_change: [t(tipCents > 0 ? 'earnings.tipRaised' : 'earnings.tipLowered')],
+    tip_change: [part('tipLowered', -tipCents) || t('earnings.tipRaised')],
     repayment: [t('earnings.repayment')],
   };
   return [...lines[kind], part('recovered', recoveredCents)].filter(Boolean).join('\n');
@@ -40,12 +40,15 @@ export function EarningRow({ earning }: { earning: EarningView }) {
       title={dotted(earning.dropoffName, formatTime(earning.createdAt))}
       subtitle={explain(t, earning)}
       trailing={
-        <>
-          <Text variant="section" color={earnedCents > 0 ? 'text' : 'muted'}>
-            {formatCents(earning.kind === 'repayment' ? earning.repaidCents : earnedCents)}
-          </Text>
-          {earning.payoutStatus && <Status status={earning.payoutStatus} />}
-        </>
+        // A lowered tip counts in the row that makes up for it.
+        earning.tipCents >= 0 && (
+          <>
+            <Text variant="section" color={earnedCents > 0 ? 'text' : 'muted'}>
+              {formatCents(earning.kind === 'repayment' ? earning.repaidCents : earnedCents)}
+            </Text>
+            {earning.payoutStatus && <Status status={earning.payoutStatus} />}
+          </>
+        )
       }
     />
   );

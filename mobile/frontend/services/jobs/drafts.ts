@@ -4,7 +4,7 @@ import type { PhotoFiles } from '../photoFiles';
 import type { Slot, Stored } from '../storage';
 
 /** What a courier has entered for a job. It stays until the server has it, so a refusal loses nothing. */
-const JobDraft = z.object({
+const draftSchema = z.object({
   /** Dollars as typed. */
   cost: z.string().optional(),
   /** The receipt, or the item. */
@@ -13,14 +13,14 @@ const JobDraft = z.object({
   outcome: z.enum(OUTCOMES).optional(),
   savedAt: z.number().optional(),
 });
-export type JobDraft = z.infer<typeof JobDraft>;
+export type JobDraft = z.infer<typeof draftSchema>;
 
 export type JobDrafts = Record<string, JobDraft>;
 
 export const DRAFTS: Slot<JobDrafts> = {
   name: 'jobDrafts',
   version: 1,
-  schema: z.record(z.string(), JobDraft),
+  schema: z.record(z.string(), draftSchema),
   empty: {},
 };
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Slot } from '../storage';
 
 /** One tap on a status button, kept on the phone until the server has it. */
-export const Move = z.object({
+const moveSchema = z.object({
   key: z.string(),
   kind: z.enum(['pickUp', 'deliver']),
   jobId: z.string(),
@@ -20,9 +20,9 @@ export const Move = z.object({
   /** The job ended first, so the receipt went to the operator instead. */
   claimed: z.boolean().optional(),
 });
-export type Move = z.infer<typeof Move>;
+export type Move = z.infer<typeof moveSchema>;
 
-export const MOVES: Slot<Move[]> = { name: 'jobMoves', version: 1, schema: z.array(Move), empty: [] };
+export const MOVES: Slot<Move[]> = { name: 'jobMoves', version: 1, schema: z.array(moveSchema), empty: [] };
 
 /** A held job as it stands once its waiting moves have been sent. */
 export interface HeldJob extends JobView {

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
-import { useApiQuery } from '@/hooks/useApiQuery';
+import { useApiQuery, useRefresh } from '@/hooks/useApiQuery';
+import { useLiveEvent } from '@/hooks/useLiveEvent';
 import { useMe } from '@/hooks/useMe';
 import { useStored } from '@/hooks/useStored';
 import { MOVES, withMoves } from '@/services/jobs/moves';
@@ -14,4 +15,9 @@ export function useMyJobs() {
   return { query, jobs };
 }
 
-export const useEndedJobs = () => useApiQuery('listEndedJobs');
+export function useEndedJobs() {
+  const refresh = useRefresh();
+  // A claim that is repaid changes no order.
+  useLiveEvent('earnings:changed', () => refresh('listEndedJobs'));
+  return useApiQuery('listEndedJobs');
+}

@@ -11,13 +11,13 @@ import { useJobQueue } from '../hooks/useJobQueue';
 import { dotted } from '../words';
 
 /** A tap that the server does not have, with its time and photo. */
-export function MoveRow({ move }: { move: Move }) {
+export function MoveRow({ move, failed }: { move: Move; failed?: boolean }) {
   const { t } = useTranslation('courier');
   const source = useKeptPhoto(move.photo);
   const title = t(move.kind === 'pickUp' ? 'step.pickedUp' : `step.deliver.${move.outcome ?? 'handed_over'}`);
   return (
     <CheckRow
-      state={move.refusal ? 'failed' : 'current'}
+      state={failed ? 'failed' : 'current'}
       title={title}
       subtitle={dotted(
         t('sync.tapped', { time: formatTime(move.tappedAt) }),
@@ -62,7 +62,7 @@ export function RefusalCard({ id, held }: { id: string; held: boolean }) {
       <SectionTitle title={title} hint={t('trip', { pickupName, dropoffName })} />
       <Strip tone="danger" text={first.refusal.message} />
       {moves.map((move) => (
-        <MoveRow key={move.key} move={move} />
+        <MoveRow key={move.key} move={move} failed={!held || move === first} />
       ))}
       {first.claimed && <Strip tone="success" text={t('sync.claimed', { amount: formatCents(costCents) })} />}
       {held ? (

@@ -51,8 +51,8 @@ export function PickupStep(step: StepProps) {
       action={{ label: t('step.pickedUp') }}
       read={read}
     >
-      <Trip job={job} atPickup />
       <GiveBack job={job} disabled={step.sending} />
+      <Trip job={job} atPickup />
     </StepScreen>
   );
 }

@@ -8,6 +8,7 @@ import { space } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { haptics } from '@/services/haptics';
 import type { HeldJob } from '@/services/jobs/moves';
+import { formatTime } from '@/services/time';
 import { ordererName, taskAt, type End } from '../ends';
 import { useMyJobs } from '../hooks/useMyJobs';
 import { useStops } from '../hooks/useStops';
@@ -73,11 +74,12 @@ export function StepScreen({
   const tasksTop = useRef(0);
 
   const number = stops.findIndex((stop) => stop.job.id === job.id && stop.end.kind === end.kind) + 1;
-  const subtitle =
-    number > 0 ? t('job.stopOf', { number, count: stops.length }) : t(`common:orderType.${job.type}`);
+  const place = stops.length > 1 ? t('job.stopOf', { number, count: stops.length }) : t('job.lastStop');
+  const subtitle = number > 0 ? place : t(`common:orderType.${job.type}`);
+  const earlier = number > 1 && stops[0];
   const shown = tasks.filter((task) => task !== null);
   const { refused } = job;
-  const pickupWaits = end.kind !== 'pickup' && job.moves.some(({ kind }) => kind === 'pickUp');
+  const unsentPickup = end.kind !== 'pickup' && job.moves.find(({ kind }) => kind === 'pickUp');
 
   function submit() {
     const fields = read();
@@ -99,7 +101,7 @@ export function StepScreen({
             />
           )}
           <Row wrap gap="sm" align="stretch">
-            {pickupWaits && (
+            {unsentPickup && (
               <Button
                 small
                 disabled
@@ -116,6 +118,25 @@ export function StepScreen({
     >
       {job.stalled && job.moves.length === 0 && (
         <Strip tone="warning" text={t('job.stalled', { name: ordererName(job) })} />
+      )}
+      {unsentPickup && (
+        <Strip
+          icon="upload-cloud"
+          text={t('sync.pickupSaved', { time: formatTime(unsentPickup.tappedAt) })}
+        />
+      )}
+      {earlier && (
+        <Strip
+          icon="map"
+          text={t('job.firstStop', { task: taskAt(earlier.job, earlier.end) })}
+          trailing={
+            <Button
+              variant="text"
+              label={t('job.go')}
+              onPress={() => navigation.replace('Job', { id: earlier.job.id })}
+            />
+          }
+        />
       )}
       <StopCard job={job} end={end} />
       {intro}

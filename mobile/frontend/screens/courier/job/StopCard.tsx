@@ -8,11 +8,16 @@ import { useDialog } from '@/context/DialogContext';
 import { PresenceStrip } from '@/screens/handoff/PresenceStrip';
 import { formatTime } from '@/services/time';
 import { END_ICONS, type End } from '../ends';
+import { dotted } from '../words';
 
 export function StopCard({ job, end: { kind, party, spot, name, phone } }: { job: JobView; end: End }) {
-  const { t } = useTranslation('courier');
+  const { t } = useTranslation(['courier', 'order']);
   const { apps } = useDevice();
   const dialog = useDialog();
+  const orderer = job.type === 'person_to_person' ? null : job.orderer;
+  const rating = orderer?.ratingCount
+    ? t('order:courier.stars', { average: orderer.ratingAvg.toFixed(1) })
+    : t('order:courier.new');
   const orShow = (message: string) => () => dialog.error({ title: t('job.noApp'), message });
 
   return (
@@ -33,8 +38,8 @@ export function StopCard({ job, end: { kind, party, spot, name, phone } }: { job
       {!!phone && (
         <InfoRow
           icon="user"
-          label={t(`job.person.${job.type === 'person_to_person' ? party : 'orderer'}`)}
-          value={name}
+          label={t(`job.person.${orderer ? 'orderer' : party}`)}
+          value={orderer ? dotted(name, rating) : (job[`${party}Name`] ?? name)}
           lines={1}
           trailing={
             <Row gap="sm">

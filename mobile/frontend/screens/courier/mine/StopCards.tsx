@@ -56,6 +56,7 @@ export function NextStop({ stop: { job, end } }: { stop: Stop }) {
   const { t } = useTranslation(['courier', 'common']);
   const navigation = useAppNavigation();
   const task = taskAt(job, end);
+  const place = spotLabel(end.spot);
   const atPickup = end.kind === 'pickup';
   const ticket = atPickup && job.attachments.find(({ kind }) => kind === 'ticket');
   const notes = [
@@ -73,7 +74,9 @@ export function NextStop({ stop: { job, end } }: { stop: Stop }) {
         lines={3}
         trailing={<Text variant="section">{formatCents(job.payoutCents)}</Text>}
       />
-      <InfoRow icon={END_ICONS[end.kind]} label={t(`end.${end.kind}`)} value={spotLabel(end.spot)} />
+      {!task.endsWith(place) && (
+        <InfoRow icon={END_ICONS[end.kind]} label={t(`end.${end.kind}`)} value={place} />
+      )}
       <InfoRow
         icon={orderTypeIcons[job.type]}
         label={t(`common:orderType.${job.type}`)}

@@ -1,4 +1,4 @@
-import { formatCents, formatDistance, type JobCard as OpenJob } from '@quadhop/contract';
+import { formatCents, formatDistance, walkingMinutes, type JobCard as OpenJob } from '@quadhop/contract';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, InfoRow, ListRow } from '@/components/cards';
@@ -9,6 +9,8 @@ import { END_ICONS } from '../ends';
 import { dotted } from '../words';
 
 const ON_YOUR_WAY_MINUTES = 5;
+/** Longer names get a line each. */
+const SIDE_BY_SIDE_CHARS = 22;
 
 interface JobCardProps {
   card: OpenJob;
@@ -35,7 +37,9 @@ export const JobCard = memo(function JobCard(props: JobCardProps) {
   const { card, minutesLeft, metersAway, extraMinutes, disabled, busy, onAccept } = props;
   const { t } = useTranslation(['courier', 'common']);
   const type = t(`common:orderType.${card.type}`);
-  const about = dotted(card.description, card.itemSize && t(`size.${card.itemSize}`));
+  const about = dotted(card.description?.replace(/\s+/g, ' '), card.itemSize && t(`size.${card.itemSize}`));
+  const short = Math.max(card.pickup.name.length, card.dropoff.name.length) <= SIDE_BY_SIDE_CHARS;
+  const Ends = short ? Row : Column;
 
   return (
     <Card label={t('typedTrip', { type, pickupName: card.pickup.name, dropoffName: card.dropoff.name })}>
@@ -44,7 +48,8 @@ export const JobCard = memo(function JobCard(props: JobCardProps) {
         title={type}
         subtitle={dotted(
           formatDistance(card.distanceMeters),
-          t('open.minutesLeft', { minutes: minutesLeft }),
+          metersAway !== null &&
+            t('open.away', { minutes: Math.max(1, Math.round(walkingMinutes(metersAway))) }),
         )}
         trailing={
           <>
@@ -57,24 +62,19 @@ export const JobCard = memo(function JobCard(props: JobCardProps) {
           </>
         }
       />
-      <Row align="flex-start">
+      <Ends align="stretch">
         {(['pickup', 'dropoff'] as const).map((end) => (
-          <Column key={end} fill>
+          <Column key={end} fill={short}>
             <InfoRow icon={END_ICONS[end]} label={t(`end.${end}`)} value={card[end].name} lines={3} />
           </Column>
         ))}
-      </Row>
-      {!!about && (
-        <Text color="muted" numberOfLines={3}>
-          {about}
-        </Text>
-      )}
+      </Ends>
+      {!!about && <Text color="muted">{about}</Text>}
       <Row gap="sm">
         <Row fill wrap gap="xs">
           {extraMinutes !== null && <Detour minutes={Math.round(extraMinutes)} />}
-          {metersAway !== null && (
-            <Badge tone="neutral" label={t('open.away', { distance: formatDistance(metersAway) })} />
-          )}
+
+          <Badge tone="neutral" label={t('open.minutesLeft', { minutes: minutesLeft })} />
           {card.readyAt && <Badge label={t('readyAt', { time: formatTime(card.readyAt) })} />}
           {card.frontCents > 0 && (
             <Badge tone="warning" label={t('open.front', { amount: formatCents(card.frontCents) })} />

@@ -48,7 +48,7 @@ export function OpenJobs({ open, held }: { open: OpenJobsState; held: number }) 
       renderItem={({ item: { card, metersAway, extraMinutes } }) => (
         <JobCard
           card={card}
-          minutesLeft={minutesUntil(card.expiresAt, Math.max(open.now, open.query.dataUpdatedAt))}
+          minutesLeft={minutesUntil(card.expiresAt, open.now)}
           metersAway={open.position.source === 'device' && !open.headingTo ? metersAway : null}
           extraMinutes={extraMinutes}
           disabled={full || paused || !online || accept.isPending}

@@ -17,7 +17,7 @@ export function useOpenJobs() {
   const account = useAccount();
   const options = openJobsQuery(account, useCampus().id);
   const query = useQuery(options);
-  const now = useNow();
+  const now = Math.max(useNow(), query.dataUpdatedAt);
   const position = useCourierPosition();
   const [sort = SORT.empty, storedSort] = useStored(SORT);
   const [headingTo, setHeadingTo] = useState<ChosenSpot | null>(null);
