@@ -1,4 +1,4 @@
-import { endpoints, parseOrRefuse, Refusal, type EndpointName } from '@quadhop/contract';
+import { endpoints, parseOrRefuse, Refusal, type EndpointName, type OrderView } from '@quadhop/contract';
 import { accountRoutes } from './account';
 import { authRoutes } from './auth';
 import { checkoutRoutes } from './checkout';
@@ -38,6 +38,10 @@ export function answerer(world: World) {
     const attempt = [name, open || caller.user.me.id, args.key].join();
     const fields = input ? (parseOrRefuse(input, args) as object) : {};
     expireOverdue(world);
+
+    // A checkout may be repeated long after, and gets its order as it is now.
+    const placed = name === 'createOrder' && (firstAnswers.get(attempt) as OrderView | undefined);
+    if (placed) return output.parse(routes.getOrder?.({ id: placed.id }, caller));
 
     const answer = firstAnswers.get(attempt) ?? output.parse(route({ ...fields, id: args.id }, caller));
     if (args.key) firstAnswers.set(attempt, answer);

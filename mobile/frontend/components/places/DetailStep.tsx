@@ -22,13 +22,12 @@ const Details = z.object({
 
 interface DetailStepProps {
   spot: ChosenSpot;
-  presets?: readonly string[];
   onBack(): void;
   onDone(spot: ChosenSpot): void;
 }
 
 /** The room or meeting spot, and whether to keep the location for next time. */
-export function DetailStep({ spot, presets, onBack, onDone }: DetailStepProps) {
+export function DetailStep({ spot, onBack, onDone }: DetailStepProps) {
   const { t } = useTranslation(['request', 'common']);
   const saveLocation = useSaveLocation();
   const [id] = useState(newKey);
@@ -38,7 +37,7 @@ export function DetailStep({ spot, presets, onBack, onDone }: DetailStepProps) {
   });
   const { control, formState } = form;
   const saving = useWatch({ control, name: 'save' });
-  const spots = presets ?? [t('detail.entrance'), t('detail.lobby'), t('detail.desk')];
+  const spots = [t('detail.entrance'), t('detail.lobby'), t('detail.desk')];
 
   const confirm = useSubmit(form, async ({ room, save, label }) => {
     if (!save) return onDone({ ...spot, detail: room || null });

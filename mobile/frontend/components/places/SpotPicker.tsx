@@ -17,7 +17,6 @@ interface SpotPickerProps {
   prefer?: PlaceKind;
   /** Goes on to ask for a room or meeting spot, and offers to save the location. */
   askDetail?: boolean;
-  detailPresets?: readonly string[];
   onChange(spot: ChosenSpot): void;
   onClose(): void;
 }
@@ -26,7 +25,7 @@ export function SpotPicker({ visible, ...picker }: SpotPickerProps & { visible: 
   return visible ? <Steps {...picker} /> : null;
 }
 
-function Steps({ title, kind, value, prefer, askDetail, detailPresets, onChange, onClose }: SpotPickerProps) {
+function Steps({ title, kind, value, prefer, askDetail, onChange, onClose }: SpotPickerProps) {
   const { t } = useTranslation('request');
   const campus = useCampus();
   const { remember } = useRecentSpots(kind);
@@ -75,9 +74,7 @@ function Steps({ title, kind, value, prefer, askDetail, detailPresets, onChange,
           onDone={choose}
         />
       )}
-      {step === 'detail' && spot && (
-        <DetailStep spot={spot} presets={detailPresets} onBack={() => setStep('list')} onDone={finish} />
-      )}
+      {step === 'detail' && spot && <DetailStep spot={spot} onBack={() => setStep('list')} onDone={finish} />}
     </Sheet>
   );
 }

@@ -1,3 +1,3 @@
 export { PinPicker } from './PinPicker';
-export { ChosenSpot, spotLabel } from './spot';
+export { spotLabel, type ChosenSpot } from './spot';
 export { SpotPicker } from './SpotPicker';

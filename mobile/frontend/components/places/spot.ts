@@ -1,10 +1,10 @@
-import { Spot, type LocationView, type PlaceView } from '@quadhop/contract';
+import { isRoomNumber, Spot, type LocationView, type PlaceView } from '@quadhop/contract';
 import { z } from 'zod';
 import { i18n } from '@/locales';
 
 /** One end of a trip. Its name and pin are copied in, so it outlives the place or location that it names. */
-export const ChosenSpot = Spot.extend({ locationId: z.string().nullable() });
-export type ChosenSpot = z.infer<typeof ChosenSpot>;
+export const chosenSpotSchema = Spot.extend({ locationId: z.string().nullable() });
+export type ChosenSpot = z.infer<typeof chosenSpotSchema>;
 
 export const spotAtPlace = ({ id, name, lat, lng }: PlaceView): ChosenSpot => ({
   placeId: id,
@@ -27,12 +27,10 @@ export const spotAtLocation = ({ id, building, room, lat, lng }: LocationView): 
 export const isSameSpot = (a: Omit<Spot, 'placeId'>, b: Omit<Spot, 'placeId'>): boolean =>
   a.name === b.name && a.detail === b.detail && a.lat === b.lat && a.lng === b.lng;
 
-const ROOM_NUMBER = /^[a-z]?-?\d+[a-z]?$/i;
-
 /** "Maple Hall, room 214" or "Main Library, 2nd floor" */
 export function spotLabel({ name, detail }: { name: string; detail?: string | null }): string {
   if (!detail) return name;
-  return i18n.t(ROOM_NUMBER.test(detail) ? 'request:spot.withRoom' : 'request:spot.withDetail', {
+  return i18n.t(isRoomNumber(detail) ? 'request:spot.withRoom' : 'request:spot.withDetail', {
     name,
     detail,
   });

@@ -7,7 +7,14 @@ import { useLocations } from '@/hooks/useLocations';
 import { useCampus } from '@/hooks/useMe';
 import { usePlaces } from '@/hooks/usePlaces';
 import { useStored } from '@/hooks/useStored';
-import { ChosenSpot, isSameSpot, spotAtLocation, spotAtPlace, spotLabel } from './spot';
+import {
+  chosenSpotSchema,
+  isSameSpot,
+  spotAtLocation,
+  spotAtPlace,
+  spotLabel,
+  type ChosenSpot,
+} from './spot';
 
 /** `heading` is where a courier is going, and offers campus places only. */
 export type SpotKind = 'pickup' | 'dropoff' | 'heading';
@@ -21,7 +28,7 @@ export interface SpotChoice {
 }
 
 const RECENT_KEPT = 5;
-const RecentSpots = z.array(ChosenSpot);
+const RecentSpots = z.array(chosenSpotSchema);
 
 const placeIcons: Record<PlaceKind, IconName> = {
   dining_hall: 'coffee',

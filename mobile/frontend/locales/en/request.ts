@@ -68,7 +68,8 @@ export const request = {
   ifAbsent: { label: 'If nobody is there', leave: 'Leave it, with a photo', return: 'Bring it back' },
   note: {
     label: 'Note for your courier',
-    placeholder: 'Optional: a door code, or what to get if it’s sold out',
+    placeholder: 'Optional: a door code, or how to carry it',
+    forPurchase: 'Optional: a door code, or what to get if it’s sold out',
   },
 
   spot: {

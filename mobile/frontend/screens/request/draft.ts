@@ -12,15 +12,15 @@ import { hashKey } from '@tanstack/react-query';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { asTyped } from '@/components/payment/asTyped';
-import { ChosenSpot } from '@/components/places/spot';
+import { chosenSpotSchema } from '@/components/places/spot';
 import { newKey } from '@/services/keys';
 import type { Slot } from '@/services/storage';
 
 /** The form as typed, however unfinished. `requestRules` says when it is fit to order. */
-export const RequestValues = z.object({
+export const valuesSchema = z.object({
   type: z.enum(ORDER_TYPES),
-  pickup: ChosenSpot.nullable(),
-  dropoff: ChosenSpot.nullable(),
+  pickup: chosenSpotSchema.nullable(),
+  dropoff: chosenSpotSchema.nullable(),
   description: z.string(),
   note: z.string(),
   /** Keys of the photos kept on this device. */
@@ -38,23 +38,23 @@ export const RequestValues = z.object({
   itemConfirmed: z.boolean(),
   useCodes: z.boolean(),
 });
-export type RequestValues = z.infer<typeof RequestValues>;
+export type RequestValues = z.infer<typeof valuesSchema>;
 export type RequestForm = UseFormReturn<RequestValues>;
 
-const Draft = z.object({
+const draftSchema = z.object({
   /** Lasts as long as the draft, so however often it is sent, it makes one order. */
   key: z.string(),
-  values: RequestValues,
+  values: valuesSchema,
   tipCents: z.int(),
   /** It was sent and no answer settled it, so its order may exist. */
   unanswered: z.boolean(),
 });
-export type Draft = z.infer<typeof Draft>;
+export type Draft = z.infer<typeof draftSchema>;
 
 export const draftSlot = (type: OrderType): Slot<Draft | null> => ({
   name: `draft:${type}`,
   version: 1,
-  schema: Draft.nullable(),
+  schema: draftSchema.nullable(),
   empty: null,
 });
 

@@ -12,13 +12,13 @@ import {
 } from '@quadhop/contract';
 import type { z } from 'zod';
 import { i18n } from '@/locales';
-import { RequestValues } from './draft';
+import { valuesSchema, type RequestValues } from './draft';
 
 export const TypedEstimate = field.typedCents(LIMITS.estimateCents);
 
 /** Applies the server's rules to the form, and reports every fault at once. */
 export const requestRules = (area: DeliveryArea) =>
-  RequestValues.superRefine((values, context) => {
+  valuesSchema.superRefine((values, context) => {
     const refuse = (name: keyof RequestValues, message: string) =>
       context.addIssue({ code: 'custom', path: [name], message });
     const check = (name: keyof RequestValues, rule: z.ZodType) => {

@@ -1,6 +1,7 @@
 import {
   defaultIfAbsent,
   formatCents,
+  hasItemCost,
   hasPublicDescription,
   IF_ABSENT,
   itemHold,
@@ -86,7 +87,7 @@ export function NoteField({ form }: Props) {
       name="note"
       multiline
       label={t('note.label')}
-      placeholder={t('note.placeholder')}
+      placeholder={t(hasItemCost(form.getValues('type')) ? 'note.forPurchase' : 'note.placeholder')}
       hint={t('seenBy.yourCourier')}
       counter={LIMITS.noteChars}
     />
