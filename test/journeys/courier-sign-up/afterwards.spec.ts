@@ -25,7 +25,7 @@ test('a suspended courier reads why, finishes the job in hand, and is reinstated
   await openTab(page, 'Courier');
 
   await admin('couriers', 'suspend', courier.email, '--reason', 'Two orders were reported as opened.');
-  await expect(heading(page, 'Account suspended')).toBeVisible();
+  await expect(page.getByText('Delivering suspended')).toBeVisible();
   await expect(button(page, 'Accept')).toBeHidden();
   await shot(page, 'courier-suspended-with-job');
   await button(page, 'Open job').click();

@@ -46,7 +46,7 @@ test('a Gmail address is told the domain it needs, and changes by code', async (
   await fillSignUp(page, { email: 'maya.okafor@gmail.com' });
   await enterMailedCode(page, server, 'maya.okafor@gmail.com');
 
-  await expect(page.getByRole('dialog')).toContainText('an email at umd.edu');
+  await expect(page.getByRole('dialog')).toContainText('Use your umd.edu email');
   await shot(page, 'college-wrong-address');
   await button(page, 'Close').click();
   await expect(page.getByText(/No college here uses gmail\.com/)).toBeVisible();

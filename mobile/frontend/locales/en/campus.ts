@@ -6,6 +6,7 @@ export const campus = {
   badge: { open: 'Open', waitlist: 'Waitlist', waiting: 'Waiting', yours: 'Yours' },
   sections: {
     results: 'Search results',
+    yours: 'Your campus',
     matching: 'Matches your email',
     waiting: 'Your waitlist',
     open: 'Open now',
@@ -23,9 +24,8 @@ export const campus = {
   },
   account: { signedInAs: 'Signed in as {{email}}', changeEmail: 'Change email', delete: 'Delete account' },
   mismatch: {
-    title: 'Use your school email',
-    message:
-      'This campus is for students with an email at {{domains}}. We’ll send a code there to confirm that it’s yours.',
+    title: 'Use your {{domains}} email',
+    message: 'A school email shows that you study here. We’ll send it a code to confirm that it’s yours.',
     current: 'You’re signed in as',
     elsewhere: 'That address belongs to {{name}}.',
     action: 'Change my email',

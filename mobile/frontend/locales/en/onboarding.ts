@@ -47,18 +47,17 @@ export const onboarding = {
     attestTitle: 'Background check',
     attestMissing: 'Confirm this to continue',
     visa: 'On a student visa? Ask your international student office whether you may do this work before you apply.',
-    taken:
-      'If that number is yours, there’s nothing more to do for now. Our team has been told and will look into it.',
+    taken: 'Check it for a typo. If it’s right, our team has already been told and will look into it.',
   },
   payout: {
     title: 'Where should we pay you?',
     hint: 'Each delivery is paid the same day, with all of its tip.',
     add: 'Add payout account',
     change: 'Use another account',
-    secure: 'Entered on the payment provider’s page',
-    secureDetail: 'Quadhop never sees your account number',
+    secure: 'Your details stay private',
+    secureDetail: 'You enter them on our payment provider’s page. Quadhop never sees your account number.',
     noCard: 'No payment card needed',
-    noCardDetail: 'Delivering costs nothing to join',
+    noCardDetail: 'It costs nothing to join.',
     account: '{{brand}} ending {{last4}}',
   },
   review: {
@@ -69,6 +68,8 @@ export const onboarding = {
     campus: 'Campus',
     you: 'You',
     attested: 'Background check attested',
+    noPhoto: '{{phone}} · No photo yet',
+    next: 'Next, our team checks your application. We’ll email you as soon as they decide.',
     send: 'Send application',
   },
   checklist: {
@@ -103,7 +104,7 @@ export const onboarding = {
     action: 'Apply again',
   },
   suspended: {
-    title: 'Account suspended',
+    title: 'Delivering suspended',
     message:
       'You can’t take new jobs for now. You can finish any that you picked up, and what you earned is still paid.',
   },

@@ -57,8 +57,8 @@ export function CollegeSheet({ college, colleges, joining, onJoin, onClose }: Co
       <EmptyState
         icon={ICONS[step]}
         tone={step === 'waiting' ? 'success' : undefined}
-        title={t(`${step}.title`)}
-        message={t(`${step}.message`, { email: me.email, domains: domains.join(t('mismatch.or')) })}
+        title={t(`${step}.title`, { domains: domains.join(t('mismatch.or')) })}
+        message={t(`${step}.message`, { email: me.email })}
       />
       {step === 'mismatch' && (
         <Card>

@@ -1,4 +1,4 @@
-import { campusesForEmail, domainOf, type College } from '@quadhop/contract';
+import { campusesForEmail, domainOf, type College, type Me } from '@quadhop/contract';
 import { Fragment, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, SectionTitle, Strip } from '@/components/ui';
@@ -6,25 +6,29 @@ import { useOptionalMe } from '@/hooks/useMe';
 import { largestFirst } from '@/services/collegeSearch';
 import { CollegeList, type Picking } from './CollegeList';
 
+function sectionsFor(me: Me | null, colleges: readonly College[]) {
+  const matching = me ? campusesForEmail(me.email, colleges) : [];
+  function sectionOf(college: College) {
+    if (college.id === me?.campus?.id) return 'yours';
+    if (matching.includes(college)) return 'matching';
+    if (me?.waitlistCampusIds.includes(college.id)) return 'waiting';
+    return college.active && matching.length === 0 ? 'open' : null;
+  }
+  return (['yours', 'matching', 'waiting', 'open'] as const)
+    .map((name) => ({ name, rows: largestFirst(colleges.filter((college) => sectionOf(college) === name)) }))
+    .filter(({ rows }) => rows.length > 0);
+}
+
 /** What is offered before anything is typed. */
 export function Suggestions({ colleges, ...picking }: Picking & { colleges: readonly College[] }) {
   const { t } = useTranslation('campus');
   const me = useOptionalMe();
 
-  const sections = useMemo(() => {
-    const matching = me ? campusesForEmail(me.email, colleges) : [];
-    const others = colleges.filter((college) => !matching.includes(college));
-    const waiting = others.filter(({ id }) => me?.waitlistCampusIds.includes(id));
-    const open =
-      matching.length > 0 ? [] : others.filter((college) => college.active && !waiting.includes(college));
-    return (['matching', 'waiting', 'open'] as const)
-      .map((name) => ({ name, rows: largestFirst({ matching, waiting, open }[name]) }))
-      .filter(({ rows }) => rows.length > 0);
-  }, [colleges, me]);
+  const sections = useMemo(() => sectionsFor(me, colleges), [me, colleges]);
 
   return (
     <>
-      {me && sections[0]?.name !== 'matching' && (
+      {me && !me.campus && sections[0]?.name !== 'matching' && (
         <Strip icon="mail" text={t('unknownAddress', { domain: domainOf(me.email) })} />
       )}
       {sections.map(({ name, rows }) => (

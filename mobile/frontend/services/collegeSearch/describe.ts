@@ -1,6 +1,6 @@
 import type { College } from '@quadhop/contract';
 import { STATE_NAMES } from './states';
-import { FILLERS, GENERIC, spelledOut, wordsOf } from './words';
+import { FILLERS, GENERIC, isOneSlip, spelledOut, wordsOf } from './words';
 
 /** How surely a word points to a college, by where it comes from. */
 const TERM = { name: 1, acronym: 0.9, domain: 0.85, alias: 0.8, partAcronym: 0.75, place: 0.65 };
@@ -54,9 +54,23 @@ export function describe({ name, aliases, city, state, domains }: College) {
   });
   addAcronym(stemLength, words.length);
   for (const label of labels) addTerm(label, TERM.domain);
-  for (const word of nicknames.flatMap(telling)) addTerm(word, TERM.alias);
-  for (const word of [...telling(`${city} ${STATE_NAMES[state] ?? ''}`), ...wordsOf(state)])
-    addTerm(word, TERM.place);
+  // Colleges list misspellings of their own names among their aliases.
+  for (const alias of nicknames.flatMap(telling))
+    addTerm(
+      alias,
+      TERM.alias,
+      bitsFor(words, (word) => word.length > 4 && isOneSlip(word, alias)),
+    );
+  const stateWords = telling(STATE_NAMES[state] ?? '');
+  for (const word of [...telling(city), ...stateWords, ...wordsOf(state)]) addTerm(word, TERM.place);
+  for (const word of telling(name).slice(words.length)) addTerm(word, TERM.place);
+  // A name that starts with its state may be said with the state's code: "ga state".
+  if (stateWords.length > 0 && stateWords.every((word, at) => words[at] === word))
+    addTerm(
+      state.toLowerCase(),
+      TERM.partAcronym,
+      bitsFor(stateWords, () => true),
+    );
 
   const joined = (text: string) => wordsOf(text).join('');
   const names = [...new Set([name, shortName].map(joined))];

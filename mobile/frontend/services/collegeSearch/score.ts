@@ -5,6 +5,7 @@ import { countBits, FILLERS, GENERIC, isOneSlip } from './words';
 
 export type Scores = Map<Entry, number>;
 
+const FEW = 3;
 const MOST_GUESSES = 30;
 
 interface Tally {
@@ -19,10 +20,13 @@ interface Tally {
 }
 
 const importanceOf = (word: string) =>
-  FILLERS.has(word) ? 0.15 : GENERIC.has(word) || word === 'u' ? 0.4 : 1;
+  FILLERS.has(word) ? 0.15 : GENERIC.has(word) || word === 'u' ? 0.5 : 1;
 
 const shareOf = (part: number, covers: number) =>
   part === 0 ? 0 : countBits(part & covers) / countBits(part);
+
+const isNamed = ({ entry, covers, sum, found }: Tally) =>
+  shareOf(entry.stem | entry.branch, covers) === 1 && sum >= found;
 
 /** "michigan" says all of University of Michigan, and only half of Michigan State. */
 const completeness = ({ entry: { stem, branch, wordCount }, covers }: Tally) =>
@@ -67,6 +71,9 @@ export function scoreWords(index: CollegeIndex, words: string[]): Scores {
   const kept = tallies.filter(({ found }) => found === mostFound);
   // "rice owls" still means Rice, but "nowhere state" does not mean every state college.
   if (mostFound < telling && (2 * mostFound < telling || kept.length > MOST_GUESSES)) return new Map();
+  // A short list has room for a college that was named in full, beside one word too many.
+  if (kept.length < FEW && mostFound > 1)
+    kept.push(...tallies.filter((tally) => tally.found === mostFound - 1 && isNamed(tally)));
   return new Map(kept.map((tally) => [tally.entry, (tally.sum / total) * (1 + completeness(tally))]));
 }
 

@@ -21,7 +21,7 @@ const colleges = [
   college('tech', 'Garland Institute of Technology-Main Campus', 'Alder', 'GA', 'gartech.edu', 4),
   college('odile', 'St Odile’s College', 'Northfield', 'VT', 'odile.edu', 1),
   college('brendan', 'Saint Brendan University', 'Harbor', 'MA', 'sbu.edu', 2),
-  college('hale', 'Hale & Whitcomb College', 'Lanark', 'PA', 'handw.edu', 2),
+  college('hale', 'Hale & Whitcomb College', 'Lanark', 'PA', 'hw.edu', 2),
   college('farm', 'Tolliver A & M University', 'Tolliver', 'TX', 'tolliver.edu', 4, {
     aliases: ['Ole Tolly/Aggies'],
   }),
@@ -48,6 +48,8 @@ test.each([
   ['garland tech', 'tech'],
   ['ole tolly', 'farm'],
   ['umarlow', 'twin'],
+  ['umar dunmore', 'dunmore'],
+  ['h&w', 'hale'],
   ['whitc', 'hale'],
   ['marlow', 'twin'],
   ['marlow sta', 'state'],

@@ -52,7 +52,9 @@ function byName(index: CollegeIndex, text: string): College[] {
   }
 
   const whole = typed.join('');
-  for (const [entry, bonus] of scoreWhole(index, whole))
+  // Without its fillers, "w&m" is a domain.
+  const bonuses = [...new Set([words.join(''), whole])].flatMap((text) => [...scoreWhole(index, text)]);
+  for (const [entry, bonus] of new Map(bonuses))
     scores.set(entry, Math.max(scores.get(entry) ?? 0, 1) + bonus);
 
   return best(scores, ([{ college, names }, score]) => {

@@ -28,7 +28,10 @@ function correctionsOf(index: CollegeIndex, typed: string): Meaning[] {
   if (slips.length > 0 || typed.length < 5) return slips;
   return new Fuse(similar, { keys: ['text'], threshold: 0.35, distance: 10, includeScore: true })
     .search(typed, { limit: 5 })
-    .map(({ item, score = 0 }) => ({ word: item, likeness: 0.7 - score / 2 }));
+    .map(({ item, score = 0 }) => ({
+      word: item,
+      likeness: (item.text.at(-1) === typed.at(-1) ? 0.75 : 0.6) - score / 2,
+    }));
 }
 
 /** Keeps the list from going blank between a slip and the end of its word: "peppre". */
@@ -52,13 +55,14 @@ export function meaningsOf(index: CollegeIndex, typed: string): Meaning[] {
   return meanings.length > 0 || typed.length < 5 ? meanings : mistypedStarts(index, typed);
 }
 
-/** Splits a word that is not known into two that are: "wakeforest", "umass". */
+/** Splits a word into two that are known: "wakeforest", or "umass" even if that is one college's domain. */
 export function unglued(index: CollegeIndex, typed: string): string[] {
-  if (index.words.has(typed) || completionsOf(index, typed).length > 0) return [typed];
+  const isStart = (text: string) => completionsOf(index, text).length > 0;
+  if (typed.startsWith('u') && typed.length > 4 && isStart(typed.slice(1))) return ['u', typed.slice(1)];
+  if (isStart(typed)) return [typed];
   for (let cut = typed.length - 2; cut > 0; cut--) {
     const [head, tail] = [typed.slice(0, cut), typed.slice(cut)];
-    const known = head === 'u' || index.words.has(spelledOut(head));
-    if (known && completionsOf(index, tail).length > 0) return [head, tail];
+    if (index.words.has(spelledOut(head)) && isStart(tail)) return [head, tail];
   }
   return [typed];
 }

@@ -1,6 +1,7 @@
 import { formatPhone } from '@quadhop/contract';
 import { useTranslation } from 'react-i18next';
 import { Card, InfoRow } from '@/components/cards';
+import { Strip } from '@/components/ui';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useMe } from '@/hooks/useMe';
 import { haptics } from '@/services/haptics';
@@ -10,6 +11,7 @@ import { StepScreen } from './StepScreen';
 export function ReviewStep({ onEdit, onClose }: { onEdit(step: Step): void; onClose(): void }) {
   const { t } = useTranslation(['onboarding', 'common']);
   const me = useMe();
+  const phone = formatPhone(me.phone);
   const sending = useApiMutation('submitApplication', { onSuccess: () => haptics.success() });
   const frame =
     me.courierStatus === 'none'
@@ -32,7 +34,7 @@ export function ReviewStep({ onEdit, onClose }: { onEdit(step: Step): void; onCl
           icon="user"
           label={t('review.you')}
           value={me.name}
-          detail={formatPhone(me.phone)}
+          detail={me.photoUrl ? phone : t('review.noPhoto', { phone })}
           onPress={() => onEdit('you')}
         />
         <InfoRow
@@ -51,6 +53,7 @@ export function ReviewStep({ onEdit, onClose }: { onEdit(step: Step): void; onCl
           onPress={() => onEdit('payout')}
         />
       </Card>
+      <Strip icon="mail" text={t('review.next')} />
     </StepScreen>
   );
 }

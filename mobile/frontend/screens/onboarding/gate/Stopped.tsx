@@ -1,19 +1,35 @@
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Card, ListRow } from '@/components/cards';
 import { EmptyState } from '@/components/ui';
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { HeldJobs } from '@/screens/courier/HeldJobs';
 import { GateScreen } from './GateScreen';
 import { Reason } from './Reason';
 
-// A courier who may take no new jobs still has to finish those that they hold, so these come first.
+/** It shrinks while the courier still holds jobs, so that those stay in sight. */
+function Standing({
+  message,
+  ...notice
+}: Pick<ComponentProps<typeof EmptyState>, 'icon' | 'tone' | 'title' | 'message'>) {
+  const holdsJobs = !!useApiQuery('listMyJobs').data?.length;
+  return holdsJobs ? (
+    <Card>
+      <ListRow {...notice} subtitle={message} />
+    </Card>
+  ) : (
+    <EmptyState hero {...notice} message={message} />
+  );
+}
 
 export function Suspended() {
   const { t } = useTranslation('onboarding', { keyPrefix: 'suspended' });
   return (
     <GateScreen>
-      <HeldJobs />
-      <EmptyState hero icon="slash" tone="danger" title={t('title')} message={t('message')} />
+      <Standing icon="slash" tone="danger" title={t('title')} message={t('message')} />
       <Reason />
+      <HeldJobs />
     </GateScreen>
   );
 }
@@ -23,8 +39,8 @@ export function SwitchedOff() {
   const write = useApiMutation('updateCourier');
   return (
     <GateScreen action={{ label: t('action'), onPress: () => write.mutate({ onDuty: true }), write }}>
+      <Standing icon="moon" title={t('title')} message={t('message')} />
       <HeldJobs />
-      <EmptyState hero icon="moon" title={t('title')} message={t('message')} />
     </GateScreen>
   );
 }
