@@ -57,8 +57,10 @@ export async function startTestServer({ liveJobs = false, environment = {} } = {
   const jobsRemain = async () =>
     (
       await sql(
-        'SELECT 1 FROM graphile_worker.jobs WHERE locked_at IS NOT NULL OR (run_at <= $1 AND attempts < max_attempts)',
+        'SELECT 1 FROM graphile_worker.jobs WHERE CASE WHEN locked_at IS NULL THEN run_at <= $1 AND attempts < max_attempts ELSE $2 END',
         new Date(),
+        // With no worker of our own, a locked job is one whose process was killed.
+        liveJobs,
       )
     ).length > 0;
 
