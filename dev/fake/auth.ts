@@ -58,15 +58,15 @@ export const authRoutes: Routes = {
 
   requestCode: ({ email }, { world }) => mailCode(world, email),
 
-  verifyCode({ email, code, password }, { world }) {
+  verifyCode({ email, code, password, signUp: details }, { world }) {
     const address = canonicalEmail(email);
     if (world.codes.get(address) !== code) throw new Refusal('wrong_code');
-    const signUp = world.signUps.get(address);
-    world.codes.delete(address);
-    world.signUps.delete(address);
+    const signUp = details ?? world.signUps.get(address);
     const user =
       userAt(world, email) ?? (signUp && addUser(world, { name: signUp.name, phone: signUp.phone, email }));
-    if (!user) throw new Refusal('wrong_code');
+    if (!user) throw new Refusal('sign_up_required');
+    world.codes.delete(address);
+    world.signUps.delete(address);
     user.password = password ?? user.password;
     user.me.hasPassword = user.password !== undefined;
     return startSession(world, user);

@@ -53,7 +53,10 @@ test('a student adds, edits and deletes a location', async ({ server, open }) =>
   expect(await sam.call('listLocations')).toEqual([lab]);
 });
 
-test('a pin outside the delivery area cannot be used', async ({ server, open }) => {
+test('a missing pin is pointed out on a small phone, and one outside the delivery area cannot be used', async ({
+  server,
+  open,
+}) => {
   const { lat: latitude, lng: longitude } = north(9000);
   const page = await open(await makeUser(server, await makeCampus()), {
     geolocation: { latitude, longitude },
@@ -61,9 +64,16 @@ test('a pin outside the delivery area cannot be used', async ({ server, open }) 
   });
   await openLocations(page);
   await button(page, 'Add a location').click();
+  await page.setViewportSize({ width: 320, height: 480 });
+  await textbox(page, 'Label').fill('Home');
+  await textbox(page, 'Dorm or building').fill('My parents’ house');
+  await button(page, 'Save location').click();
+  await expect(page.getByRole('alert')).toBeInViewport();
+  await page.setViewportSize({ width: 390, height: 844 });
+
   await button(page, 'Place the pin').click();
   await button(page, 'Use my location').click();
-  await expect(page.getByRole('alert')).toContainText('Outside the delivery area');
+  await expect(page.getByRole('dialog').getByRole('alert')).toContainText('Outside the delivery area');
   await expect(button(page, 'Use this pin')).toBeDisabled();
   await shot(page, 'location-outside');
 });

@@ -1,7 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { Button, Strip } from '@/components/ui';
 import { useDialog } from '@/context/DialogContext';
 import { Header } from './Header';
@@ -12,6 +13,8 @@ interface FormScreenProps<Values extends FieldValues, Checked> {
   subtitle?: string;
   onBack?: () => void;
   control: Control<Values, unknown, Checked>;
+  /** A last field that cannot take focus, such as a checkbox. It is scrolled to when it alone is wrong. */
+  endsWith?: keyof Values;
   submitLabel: string;
   onSubmit(): void;
   children: ReactNode;
@@ -20,14 +23,23 @@ interface FormScreenProps<Values extends FieldValues, Checked> {
 /** A screen that is one form. A failure that belongs to no field stands above its button. */
 export function FormScreen<Values extends FieldValues, Checked>({
   control,
+  endsWith,
   submitLabel,
   onSubmit,
   children,
   ...header
 }: FormScreenProps<Values, Checked>) {
-  const { errors, isSubmitting } = useFormState({ control });
+  const { errors, isSubmitting, submitCount } = useFormState({ control });
+  const scroller = useRef<ScrollView>(null);
+  const onlyEndIsWrong = Object.keys(errors).join() === endsWith;
+
+  useEffect(() => {
+    if (onlyEndIsWrong) scroller.current?.scrollToEnd();
+  }, [onlyEndIsWrong, submitCount]);
+
   return (
     <Screen
+      scrollRef={scroller}
       header={<Header back {...header} />}
       footer={
         <>

@@ -36,7 +36,7 @@ export const account = {
   },
   signUp: {
     title: 'Sign up',
-    subtitle: 'One account to order and to deliver',
+    subtitle: 'To order, deliver or both',
     emailHint: 'Use your school email to join your campus.',
     domainHint: 'Use your {{domain}} email to join this campus.',
     password: 'Password (optional)',
@@ -92,6 +92,7 @@ export const account = {
     report: 'Report a problem',
     signOutTitle: 'Sign out?',
     signOutHint: 'Your orders and jobs carry on, and your drafts wait for you on this phone.',
+    signOutUnsent: 'A delivery update hasn’t been sent yet. It waits on this phone until you sign in again.',
     notSaved: 'That was not saved',
   },
   photo: {
@@ -214,7 +215,7 @@ export const account = {
   },
   report: {
     title: 'Report',
-    subtitle: 'It goes straight to the Quadhop team',
+    subtitle: 'It goes to the Quadhop team',
     emergency: 'If anyone is in danger, call 911 or campus police first.',
     kind: 'What is it about?',
     problem: 'The order',

@@ -29,6 +29,7 @@ export function FinishSignUp({ email, onSubmit, onBack }: FinishSignUpProps) {
       subtitle={email}
       onBack={onBack}
       control={control}
+      endsWith="acceptTerms"
       submitLabel={t('signUp.submit')}
       onSubmit={submit}
     >

@@ -43,6 +43,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
       title={t('signUp.title')}
       subtitle={college?.name ?? t('signUp.subtitle')}
       control={control}
+      endsWith="acceptTerms"
       submitLabel={t('signUp.submit')}
       onSubmit={submit}
     >

@@ -48,6 +48,7 @@ export function EditLocationScreen({ route: { params: saved } }: ScreenProps<'Ed
     <EditScreen
       title={t(saved ? 'locations.editTitle' : 'locations.newTitle')}
       control={control}
+      endsWith="pin"
       submitLabel={t('locations.submit')}
       onSubmit={submit}
     >

@@ -8,6 +8,8 @@ import { useSession } from '@/context/SessionContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useMe } from '@/hooks/useMe';
 import { useOpenPage } from '@/hooks/useOpenPage';
+import { useStored } from '@/hooks/useStored';
+import { MOVES } from '@/services/jobs/moves';
 import { CourierRow } from './CourierRow';
 import { PaymentRow } from './PaymentRow';
 import { ProfilePhotoField } from './ProfilePhotoField';
@@ -18,6 +20,7 @@ export function ProfileScreen() {
   const { signOut } = useSession();
   const me = useMe();
   const dialog = useDialog();
+  const [unsentMoves] = useStored(MOVES);
   const openPage = useOpenPage();
   const rating =
     me.ratingCount > 0
@@ -25,7 +28,10 @@ export function ProfileScreen() {
       : t('profile.unrated');
 
   async function askToSignOut() {
-    const question = { title: t('profile.signOutTitle'), message: t('profile.signOutHint') };
+    const question = {
+      title: t('profile.signOutTitle'),
+      message: t(unsentMoves?.length ? 'profile.signOutUnsent' : 'profile.signOutHint'),
+    };
     if (await dialog.confirm({ ...question, icon: 'log-out', confirmLabel: t('common:signOut') }))
       await signOut();
   }
