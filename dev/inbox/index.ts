@@ -36,8 +36,12 @@ export async function startInbox({ port }: { port?: number } = {}) {
     disabledCommands: ['STARTTLS', 'AUTH'],
     disableReverseLookup: true,
     closeTimeout: 100,
-    onMailFrom(_address, _session, done) {
-      done(refusing ? Object.assign(new Error('Try again later'), { responseCode: 451 }) : undefined);
+    onRcptTo({ address }, _session, done) {
+      done(
+        refusing
+          ? Object.assign(new Error(`<${address}>: try again later`), { responseCode: 451 })
+          : undefined,
+      );
     },
     onData(stream, { envelope }, done) {
       simpleParser(stream).then(({ messageId = '', from, subject = '', text = '' }) => {

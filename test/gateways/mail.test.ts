@@ -19,10 +19,10 @@ test('every attempt at a message carries the same Message-ID', async () => {
   expect(inbox.messages.map(({ messageId }) => messageId)).toEqual(Array(2).fill('<code-1@quadhop.example>'));
 });
 
-test('a refused message throws, and can be sent later', async () => {
+test('a refused message throws without naming its recipient, and can be sent later', async () => {
   const { inbox, gateway } = await post();
   inbox.refuseMail();
-  await expect(gateway.send(mail)).rejects.toThrow('451');
+  await expect(gateway.send(mail)).rejects.toThrow(/^[^@]*451$/);
 
   inbox.refuseMail(false);
   await gateway.send(mail);

@@ -1,6 +1,11 @@
 import { createTransport } from 'nodemailer';
 import type { MailGateway } from './mail.gateway';
 
+/** A mail server's reply may quote the recipient, and errors are kept in the log and the job queue. */
+function withoutAddresses({ code, command, responseCode }: Record<string, unknown>): never {
+  throw new Error(`The mail was not sent: ${[code, command, responseCode].filter(Boolean).join(', ')}`);
+}
+
 /** `url` is as in `smtps://user:password@host`; `from` as in `Quadhop <hello@example.com>`. */
 export function createSmtpMailGateway({ url, from }: { url: string; from: string }): MailGateway {
   // The default time-outs are minutes, for which a silent mail server would hold up other jobs.
@@ -15,7 +20,9 @@ export function createSmtpMailGateway({ url, from }: { url: string; from: string
     async send({ id, to, subject, text }) {
       // One Message-ID for every attempt lets the mailbox drop a repeat.
       const messageId = `<${encodeURIComponent(id)}@${domain}>`;
-      await transport.sendMail({ from, to: { name: '', address: to }, subject, text, messageId });
+      await transport
+        .sendMail({ from, to: { name: '', address: to }, subject, text, messageId })
+        .catch(withoutAddresses);
     },
   };
 }
