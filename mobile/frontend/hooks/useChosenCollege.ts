@@ -12,9 +12,13 @@ const Choice = z.object({
   /** Null until someone signs in. From then on, the phone's other users don't see it. */
   userId: z.string().nullable(),
 });
-export type Choice = z.infer<typeof Choice>;
 
-const slot: Slot<Choice | null> = { name: 'college', version: 1, schema: Choice.nullable(), empty: null };
+const slot: Slot<z.infer<typeof Choice> | null> = {
+  name: 'college',
+  version: 1,
+  schema: Choice.nullable(),
+  empty: null,
+};
 
 /** The college that someone picked and has not joined yet. It lasts through sign-up and restarts. */
 export function useChosenCollege() {

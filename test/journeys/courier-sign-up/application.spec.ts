@@ -29,7 +29,9 @@ test('the application keeps what was entered through refusals, going back and re
 }) => {
   const campus = await makeCampus(LONG.campus);
   await makeApplicant(server, campus, { studentId: '700100200' });
-  const page = await open(await makeUser(server, campus, { name: LONG.name, card: null }));
+  const page = await open(await makeUser(server, campus, { name: LONG.name, card: null }), {
+    viewport: { width: 320, height: 568 },
+  });
   async function resume() {
     await restart(page);
     await openTab(page, 'Courier');
@@ -53,6 +55,9 @@ test('the application keeps what was entered through refusals, going back and re
   await resume();
   await button(page, 'Continue').click();
   await expect(page.getByRole('alert')).toHaveText([/student ID card/, /Confirm this/]);
+  await textbox(page, 'Student ID number').fill('700100200');
+  await button(page, 'Continue').click();
+  await expect(page.getByText('Confirm this to continue')).toBeInViewport();
   await giveStudentId(page, '700-100-200');
   await expect(page.getByRole('alert')).toHaveText(/already registered/);
   await shot(page, 'apply-student-taken');

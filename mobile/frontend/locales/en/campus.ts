@@ -1,6 +1,6 @@
 export const campus = {
   title: 'Find your college',
-  subtitle: 'Name, nickname, city or school email',
+  subtitle: 'Name, nickname, city or email',
   search: 'Search colleges',
   showMore: 'Show more',
   badge: { open: 'Open', waitlist: 'Waitlist', waiting: 'Waiting', yours: 'Yours' },

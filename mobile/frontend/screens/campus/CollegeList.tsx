@@ -3,13 +3,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, useWindowDimensions } from 'react-native';
 import { Card, ListRow } from '@/components/cards';
-import { Badge, Button } from '@/components/ui';
+import { Badge, Button, IconCircle } from '@/components/ui';
 import { useTheme } from '@/constants/theme';
 import { useOptionalMe } from '@/hooks/useMe';
 
 /** About what fits above a keyboard. */
 const FIRST_ROWS = 5;
 const ROOM_FOR_ICONS = 360;
+
+/** One element for every row, which React then has no need to draw again. */
+const ICON = <IconCircle icon="book-open" />;
 
 const TONES = { yours: 'info', open: 'success', waiting: 'info', waitlist: 'neutral' } as const;
 
@@ -48,7 +51,7 @@ export function CollegeList({
           <ListRow
             // Keyed by place, so that each keystroke only changes the rows' text.
             key={place}
-            icon={width / fontScale >= ROOM_FOR_ICONS ? 'book-open' : undefined}
+            leading={width / fontScale >= ROOM_FOR_ICONS && ICON}
             title={college.name}
             subtitle={whereabouts(college)}
             trailing={

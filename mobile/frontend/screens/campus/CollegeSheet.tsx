@@ -60,6 +60,12 @@ export function CollegeSheet({ college, colleges, joining, onJoin, onClose }: Co
         title={t(`${step}.title`, { domains: domains.join(t('mismatch.or')) })}
         message={t(`${step}.message`, { email: me.email })}
       />
+      {college.active && me.campus && (
+        <Strip
+          tone="warning"
+          text={t(hasApplied ? 'leaving.courier' : 'leaving.member', { name: me.campus.name })}
+        />
+      )}
       {step === 'mismatch' && (
         <Card>
           <InfoRow
@@ -72,12 +78,6 @@ export function CollegeSheet({ college, colleges, joining, onJoin, onClose }: Co
       )}
       {!college.active && !acceptsAddress(college, me.email, colleges) && (
         <Strip text={t('waitlist.laterAddress')} />
-      )}
-      {college.active && me.campus && (
-        <Strip
-          tone="warning"
-          text={t(hasApplied ? 'leaving.courier' : 'leaving.member', { name: me.campus.name })}
-        />
       )}
     </Sheet>
   );

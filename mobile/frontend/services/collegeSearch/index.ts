@@ -1,2 +1,3 @@
+export { largestFirst } from './best';
 export { buildIndex, type CollegeIndex } from './buildIndex';
-export { largestFirst, MOST_RESULTS, searchColleges } from './search';
+export { searchColleges } from './search';

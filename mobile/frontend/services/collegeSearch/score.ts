@@ -1,3 +1,4 @@
+import { best, MOST_RESULTS, standingOf } from './best';
 import type { CollegeIndex, Entry } from './buildIndex';
 import { WHOLE } from './describe';
 import { meaningsOf } from './spelling';
@@ -33,7 +34,7 @@ const completeness = ({ entry: { stem, branch, wordCount }, covers }: Tally) =>
   0.25 * Math.max(shareOf(stem, covers), 0.7 * shareOf(branch, covers)) -
   0.01 * (wordCount - countBits(covers));
 
-/** Scores the colleges that have the most of these words, in any order. */
+/** Scores the best of the colleges that have the most of these words, in any order. */
 export function scoreWords(index: CollegeIndex, words: string[]): Scores {
   const byPlace = new Array<Tally | undefined>(index.colleges.length);
   const tallies: Tally[] = [];
@@ -74,7 +75,9 @@ export function scoreWords(index: CollegeIndex, words: string[]): Scores {
   // A short list has room for a college that was named in full, beside one word too many.
   if (kept.length < FEW && mostFound > 1)
     kept.push(...tallies.filter((tally) => tally.found === mostFound - 1 && isNamed(tally)));
-  return new Map(kept.map((tally) => [tally.entry, (tally.sum / total) * (1 + completeness(tally))]));
+  const scoreOf = (tally: Tally) => (tally.sum / total) * (1 + completeness(tally));
+  const shortList = best(kept, (tally) => scoreOf(tally) + standingOf(tally.entry.college), 2 * MOST_RESULTS);
+  return new Map(shortList.map((tally) => [tally.entry, scoreOf(tally)]));
 }
 
 /** Scores the colleges of which the query, spaces aside, is a whole name or nearly so. */

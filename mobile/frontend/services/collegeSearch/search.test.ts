@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { buildIndex, CollegeIndex } from './buildIndex';
-import { MOST_RESULTS, searchColleges } from './search';
+import { MOST_RESULTS } from './best';
+import { searchColleges } from './search';
 
 const college = (id, name, city, state, domain, size, fields = {}) => ({
   id,

@@ -1,28 +1,9 @@
 import { campusesForEmail, domainOf, LIMITS, type College } from '@quadhop/contract';
+import { best, largestFirst, standingOf } from './best';
 import type { CollegeIndex } from './buildIndex';
 import { scoreWhole, scoreWords } from './score';
 import { unglued } from './spelling';
 import { FILLERS, wordsOf } from './words';
-
-export const MOST_RESULTS = 25;
-
-/** Between equal matches, more students mean the larger college, and the open one. */
-const standingOf = ({ size, active }: College) => 0.06 * size + (active ? 0.08 : 0);
-
-/** One letter matches thousands of colleges, so they are not all sorted. */
-function best<T>(items: Iterable<T>, scoreOf: (item: T) => number): T[] {
-  const top: { item: T; score: number }[] = [];
-  for (const item of items) {
-    const score = scoreOf(item);
-    if (score <= (top[MOST_RESULTS - 1]?.score ?? -Infinity)) continue;
-    const place = top.findIndex((other) => other.score < score);
-    top.splice(place < 0 ? top.length : place, 0, { item, score });
-    if (top.length > MOST_RESULTS) top.pop();
-  }
-  return top.map(({ item }) => item);
-}
-
-export const largestFirst = (colleges: readonly College[]): College[] => best(colleges, standingOf);
 
 /** The colleges that would accept the address or, while it is half typed, those that it may become. */
 function byAddress({ colleges }: CollegeIndex, address: string): College[] {
@@ -57,7 +38,7 @@ function byName(index: CollegeIndex, text: string): College[] {
   for (const [entry, bonus] of new Map(bonuses))
     scores.set(entry, Math.max(scores.get(entry) ?? 0, 1) + bonus);
 
-  return best(scores, ([{ college, names }, score]) => {
+  return best([...scores], ([{ college, names }, score]) => {
     const inOrder =
       typed.length > 1 && names.some((name) => name.startsWith(whole) || whole.startsWith(name));
     return score + standingOf(college) + (inOrder ? 0.08 : 0);

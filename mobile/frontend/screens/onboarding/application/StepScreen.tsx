@@ -16,7 +16,7 @@ export interface StepProps {
   onDone(me: Me): void;
 }
 
-interface StepScreenProps {
+interface StepScreenProps extends Pick<ComponentProps<typeof Screen>, 'scrollRef'> {
   step: Step;
   title: string;
   hint: string;
@@ -24,7 +24,7 @@ interface StepScreenProps {
   children: ReactNode;
 }
 
-export function StepScreen({ step, title, hint, action, children }: StepScreenProps) {
+export function StepScreen({ step, title, hint, action, scrollRef, children }: StepScreenProps) {
   const { t } = useTranslation('onboarding');
   const isSent = useMe().courierStatus !== 'none';
   const current = STEPS.indexOf(step);
@@ -39,7 +39,7 @@ export function StepScreen({ step, title, hint, action, children }: StepScreenPr
   );
 
   return (
-    <Screen header={header} footer={<MainAction {...action} />}>
+    <Screen header={header} scrollRef={scrollRef} footer={<MainAction {...action} />}>
       {!isSent && (
         <StatusSteps
           current={current}

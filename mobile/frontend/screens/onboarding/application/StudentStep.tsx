@@ -1,5 +1,7 @@
 import { ATTESTATION, isRefusal } from '@quadhop/contract';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard, type ScrollView } from 'react-native';
 import { Card } from '@/components/cards';
 import { FormCheckbox, FormField } from '@/components/forms';
 import { Strip, Text } from '@/components/ui';
@@ -19,14 +21,23 @@ export function StudentStep({ form, onDone }: StepProps & { form: ReturnType<typ
       onDone(me);
     },
   });
-  const save = form.handleSubmit(({ studentId }) =>
-    saving.mutate({ studentId, attestationVersion: ATTESTATION.version }),
-  );
+  const scroller = useRef<ScrollView>(null);
+  const save = () =>
+    form.handleSubmit(
+      ({ studentId }) => saving.mutate({ studentId, attestationVersion: ATTESTATION.version }),
+      (errors) => {
+        if (errors.studentId) return;
+        // The unticked box may be under the keyboard, or below a small screen.
+        Keyboard.dismiss();
+        scroller.current?.scrollToEnd();
+      },
+    )();
   const isTaken = isRefusal(saving.error, 'student_id_taken');
 
   return (
     <StepScreen
       step="student"
+      scrollRef={scroller}
       title={t('student.title')}
       hint={t('student.hint')}
       action={{ label: t('common:continue'), onPress: save, write: isTaken ? undefined : saving }}
