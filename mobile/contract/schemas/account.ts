@@ -47,8 +47,8 @@ export const Me = z.object({
   ratingCount: z.int(),
   card: PaymentMethodView.nullable(),
   payoutAccount: PaymentMethodView.nullable(),
-  /** Ordering waits until these are paid. */
-  debts: z.array(z.object({ id: field.id, orderId: field.id, amountCents: z.int() })),
+  /** Ordering waits until these are paid. An inherited one came from a deleted account, whose order stays closed. */
+  debts: z.array(z.object({ id: field.id, orderId: field.id, amountCents: z.int(), inherited: z.boolean() })),
   notificationSettings: NotificationSettings,
   createdAt: field.instant,
 });

@@ -302,7 +302,7 @@ describe('signing up again', () => {
     expect((await rowOf(orderer)).card).not.toBeNull();
 
     const { id, me, call } = await signUp(server, orderer.email.replace('@', '+new@'));
-    expect(me.debts).toMatchObject([{ amountCents: 400 }]);
+    expect(me.debts).toMatchObject([{ amountCents: 400, inherited: true }]);
     await call('chooseCampus', { campusId: campus.id });
     await call('savePaymentMethod', {
       kind: 'card',

@@ -28,7 +28,7 @@ export const presentMe = ({ user, campus, debts, waitlist }: Account): Me => ({
   ...presentRating(user),
   card: presentMethod(user.card),
   payoutAccount: presentMethod(user.payoutAccount),
-  debts: debts.map(({ id, orderId, amountCents }) => ({ id, orderId, amountCents })),
+  debts: debts.map(({ id, orderId, amountCents, inherited }) => ({ id, orderId, amountCents, inherited })),
   notificationSettings: user.notificationSettings,
   createdAt: iso(user.createdAt),
 });

@@ -1,5 +1,5 @@
-import { Refusal } from '@quadhop/contract';
-import { Campus, Debt, LOCKED, User, WaitlistEntry } from '../../models';
+import { Refusal, type Me } from '@quadhop/contract';
+import { Campus, LOCKED, sql, User, WaitlistEntry } from '../../models';
 
 /** Locks anyone's row, deleted or not. A transaction locks at most one user. */
 export const lockUser = (id: string): Promise<User> => User.findByPk(id, { ...LOCKED, rejectOnEmpty: true });
@@ -14,7 +14,11 @@ export async function lockSelf(viewer: { id: string }): Promise<User> {
 export async function readAccount(userId: string) {
   const [user, debts, waitlist] = await Promise.all([
     User.findByPk(userId, { raw: true, rejectOnEmpty: true }),
-    Debt.findAll({ where: { userId, settledAt: null }, order: ['seq'], raw: true }),
+    sql<Me['debts'][number]>(
+      `SELECT d.id, d.order_id AS "orderId", d.amount_cents AS "amountCents", o.orderer_id <> $1 AS inherited
+       FROM debts d JOIN orders o ON o.id = d.order_id WHERE d.user_id = $1 AND d.settled_at IS NULL ORDER BY d.seq`,
+      userId,
+    ),
     WaitlistEntry.findAll({ where: { userId }, raw: true }),
   ]);
   const campus = user.campusId ? await Campus.findByPk(user.campusId, { raw: true }) : null;
