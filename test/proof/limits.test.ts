@@ -4,7 +4,7 @@ import { json } from 'node:stream/consumers';
 import { HOUR, MINUTE, pathTo } from '@quadhop/contract';
 import { expect, onTestFinished, test } from 'vitest';
 import { ALLOWANCES, rateLimiter } from '../../mobile/backend/src/services/rateLimit';
-import { clock, makePair, uploadPhoto } from '../support';
+import { clock, key, makePair, uploadPhoto } from '../support';
 import { answerTo } from '../support/steps';
 import { useServer } from '../support/useServer';
 
@@ -28,6 +28,19 @@ test('a body may be 32 kB, and not a byte more', async () => {
     answerOf(startRequest(orderer, 'PATCH', pathTo('updateMe')).end('{"name":"Ana"}'.padEnd(bytes)));
   expect(await send(32 * 1024 + 1)).toEqual({ code: 'too_large', message: 'Send at most 32 kB' });
   expect(await send(32 * 1024)).toMatchObject({ name: 'Ana' });
+});
+
+test.each([
+  ['JSON', 'PATCH', pathTo('updateMe'), 'application/json'],
+  ['a photo', 'PUT', pathTo('uploadPhoto', key()), 'multipart/form-data; boundary=edge'],
+])('100 MB of %s is refused before any of it is sent', async (_what, method, path, type) => {
+  const { orderer } = await makePair(server);
+  const outgoing = startRequest(orderer, method, path, {
+    'content-type': type,
+    'content-length': 100 * 1024 * 1024,
+  });
+  outgoing.flushHeaders();
+  expect(await answerOf(outgoing)).toMatchObject({ code: 'too_large' });
 });
 
 test('the deepest nesting that fits in a body is refused like any wrong value', async () => {

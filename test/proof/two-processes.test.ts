@@ -6,7 +6,6 @@ import { buildRelease } from '../release/builtServer';
 import {
   accept,
   apiClient,
-  deliver,
   listen,
   makeCourier,
   makePair,

@@ -53,7 +53,8 @@ async function send(world, call) {
 
 function sendNew(world, name, { args, ...parties }) {
   const call = { name, ...parties, args: { id: parties.order.id, key: key(), ...args } };
-  world.sent.push(call);
+  // Accepting a job that one already holds does nothing, so there is nothing to repeat.
+  if (name !== 'acceptJob' || call.order.courier !== call.courier) world.sent.push(call);
   return send(world, call);
 }
 
@@ -195,7 +196,9 @@ export const anyStep = fc.oneof(
     const before = await fingerprint(server);
     const answer = await answerTo(transmit(call));
     expect(await fingerprint(server), `after repeating ${call.name}`).toEqual(before);
-    expect(answer === 'ok').toBe(!call.order.former.includes(call.courier) || call.name === 'giveBack');
+    expect(answer === 'ok', `${call.name} repeated gave ${answer}`).toBe(
+      !call.order.former.includes(call.courier) || call.name === 'giveBack',
+    );
   }),
   step(6, 'clock', { jump, jobsRun: mostly(true, false) }, async (world, chosen, server) => {
     clock.advance(chosen.jump);

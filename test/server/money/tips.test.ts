@@ -86,11 +86,12 @@ describe('a raise', () => {
     expect(await reread(orderer, order)).toMatchObject({ tipCents: 500 });
   });
 
-  test('is not charged once the courier has deleted their account', async () => {
+  test('still reaches a courier who has deleted their account', async () => {
     const { orderer, courier, order, money } = await tipped(200);
     await courier.call('deleteMe');
-    await expect(changeTip(orderer, order, 500)).rejects.toThrow('has left Quadhop');
-    expect(await money()).toEqual({ paid: 600, paidOut: 520 });
+    await wait(server, 23 * HOUR);
+    await changeTip(orderer, order, 500);
+    expect(await money()).toEqual({ paid: 900, paidOut: 820 });
   });
 });
 

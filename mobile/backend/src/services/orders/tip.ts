@@ -44,11 +44,6 @@ async function planTip(order: Order, courier: User, tipCents: number, by: By): P
 
   const raiseCents = tipCents - order.tipCents;
   if (raiseCents > 0) {
-    if (courier.deletedAt) {
-      throw new Refusal('wrong_status', {
-        message: 'Your courier has left Quadhop, so more cannot reach them',
-      });
-    }
     if (raiseCents < LIMITS.minimumChargeCents) {
       throw invalidField('tipCents', `Raise the tip by at least ${formatCents(LIMITS.minimumChargeCents)}`);
     }
