@@ -110,7 +110,12 @@ test('the longest names fit the smallest phone', async ({ server, open, context 
   await shot(sam, 'p2p-order-long');
   await shotAt(custody(sam), 'p2p-order-long-custody');
   await shotAt(card(sam, 'Keep them posted'), 'p2p-order-long-links');
-  for (const part of [alex.locator('html'), custody(sam), card(sam, 'Keep them posted')]) {
+  for (const part of [
+    alex.locator('html'),
+    card(sam, 'Status'),
+    custody(sam),
+    card(sam, 'Keep them posted'),
+  ]) {
     await part.page().setViewportSize({ width: 320, height: 568 });
     await expect.poll(() => part.evaluate((box) => box.scrollWidth - box.clientWidth)).toBe(0);
   }

@@ -40,5 +40,5 @@ export function Strip({ text, tone = 'info', icon = toneIcons[tone], trailing }:
 
 const styles = StyleSheet.create({
   strip: { paddingHorizontal: space.md, borderRadius: radius.md },
-  text: { flex: 1, paddingVertical: 10 },
+  text: { flex: 1, minWidth: 0, paddingVertical: 10 },
 });

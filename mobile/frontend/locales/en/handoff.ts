@@ -108,9 +108,6 @@ export const handoff = {
     title: 'Correct details',
     hint: 'Your courier sees the change at once',
     newLink: 'A new number gets a new link and code, in case the old ones went to a stranger.',
-    discardTitle: 'Discard your changes?',
-    discard: 'Discard',
-    keep: 'Keep editing',
   },
   sendBack: {
     title: 'Only lent?',

@@ -11,8 +11,8 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormField } from '@/components/forms';
 import { Button, Sheet, Strip } from '@/components/ui';
-import { useDialog } from '@/context/DialogContext';
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { useConfirmDiscard } from '@/hooks/useConfirmDiscard';
 import { useSubmit } from '@/hooks/useSubmit';
 import { contactInputs } from './contactInputs';
 import { handoffOf } from './people';
@@ -28,7 +28,7 @@ interface ContactSheetProps {
 export function ContactSheet({ order, party, onClose }: ContactSheetProps) {
   const { t } = useTranslation('handoff');
   const { t: common } = useTranslation();
-  const dialog = useDialog();
+  const confirmDiscard = useConfirmDiscard();
   const link = useLinkActions(party);
   const correctContact = useApiMutation('correctContact', { onSuccess: useKeepOrder() });
 
@@ -54,13 +54,7 @@ export function ContactSheet({ order, party, onClose }: ContactSheetProps) {
   });
 
   async function leave() {
-    const question = {
-      destructive: true,
-      title: t('correct.discardTitle'),
-      confirmLabel: t('correct.discard'),
-      cancelLabel: t('correct.keep'),
-    };
-    if (!isDirty || (await dialog.confirm(question))) onClose();
+    if (!isDirty || (await confirmDiscard())) onClose();
   }
 
   return (

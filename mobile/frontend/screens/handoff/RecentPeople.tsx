@@ -16,18 +16,19 @@ export function RecentPeople({ form, party }: { form: RequestForm; party: Party 
   const styles = useStyles();
   const campus = useCampus();
   const values = useWatch({ control: form.control });
-  const taken = PARTIES.filter((each) => each !== values.ordererIs).map((each) =>
-    parsePhone(values[`${each}Phone`] ?? ''),
-  );
-  const people = useRecentPeople().filter(({ phone }) => !taken.includes(phone));
+  const recent = useRecentPeople();
+  const phoneAt = (end: Party) => parsePhone(values[`${end}Phone`] ?? '');
+  const taken = PARTIES.filter((each) => each !== values.ordererIs).map(phoneAt);
+  const people = recent.filter(({ phone }) => !taken.includes(phone));
   if (people.length === 0) return null;
 
   function choose({ name, phone, spot }: RecentPerson) {
     const checked = { shouldDirty: true, shouldValidate: true };
-    const placeCameFirst = values[END_OF[party]] && !values[`${party}Name`];
+    // A place that came with another recent person goes with them; one that was picked stays.
+    const keepPlace = values[END_OF[party]] && !recent.some((other) => other.phone === phoneAt(party));
     form.setValue(`${party}Name`, name, checked);
     form.setValue(`${party}Phone`, formatPhone(phone), checked);
-    if (!placeCameFirst && isInsideArea(campus, spot))
+    if (!keepPlace && isInsideArea(campus, spot))
       form.setValue(END_OF[party], { ...spot, locationId: null }, checked);
   }
 
