@@ -179,6 +179,7 @@ test('the longest names and amounts stay within a small screen', async ({ server
     await shot(page, `long-${name}`);
   }
 
+  await expect(page.getByRole('heading', { name: 'Needs your attention' })).toBeInViewport();
   await check('home', button(page, /^Veggie wrap/));
   await openOrder(page);
   await check('order', card(page, 'Status'));

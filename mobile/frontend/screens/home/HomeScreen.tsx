@@ -6,7 +6,8 @@ import { DebtCard } from '@/components/payment';
 import { SectionTitle, StateView } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
 import type { TabProps } from '@/navigation/params';
-import { ActiveOrderCard, PastOrderCard } from '@/screens/order/OrderCards';
+import { ActiveOrders, PastOrderCard } from '@/screens/order/OrderCards';
+import { needsAttention } from '@/screens/order/turn';
 import { useOrders } from '@/screens/order/useOrders';
 import { ClosedCampusStrip } from '@/screens/request/ClosedCampusStrip';
 import { InboxBell } from './InboxBell';
@@ -45,11 +46,9 @@ export function HomeScreen({ navigation }: TabProps<'Home'>) {
           onOpenOrder={() => navigation.navigate('OrderDetail', { id: debt.orderId })}
         />
       ))}
+      <ActiveOrders title={t('home.urgent')} orders={active.filter(needsAttention)} />
       <RequestTiles />
-      {active.length > 0 && <SectionTitle title={t('home.active')} />}
-      {active.map((order) => (
-        <ActiveOrderCard key={order.id} order={order} />
-      ))}
+      <ActiveOrders title={t('home.active')} orders={active.filter((order) => !needsAttention(order))} />
       <StateView
         {...state}
         empty={none && { icon: 'inbox', title: t('home.empty'), message: t('home.emptyHint') }}

@@ -1,7 +1,7 @@
 import { formatCents, type OrderSummary } from '@quadhop/contract';
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow } from '@/components/cards';
-import { Badge, Column, Icon, Row, Strip, Text } from '@/components/ui';
+import { Badge, Column, Icon, Row, SectionTitle, Strip, Text } from '@/components/ui';
 import { orderTypeIcons } from '@/constants/orderTypes';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useNow } from '@/hooks/useNow';
@@ -27,7 +27,18 @@ function OrderRow({ order, onPress }: Props & { onPress?: () => void }) {
   );
 }
 
-export function ActiveOrderCard({ order }: Props) {
+export function ActiveOrders({ title, orders }: { title: string; orders: OrderSummary[] }) {
+  return (
+    <>
+      {orders.length > 0 && <SectionTitle title={title} />}
+      {orders.map((order) => (
+        <ActiveOrderCard key={order.id} order={order} />
+      ))}
+    </>
+  );
+}
+
+function ActiveOrderCard({ order }: Props) {
   const { t } = useTranslation('order');
   const navigation = useAppNavigation();
   const now = useNow();

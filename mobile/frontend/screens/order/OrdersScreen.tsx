@@ -3,7 +3,7 @@ import { CardList } from '@/components/cards/CardList';
 import { Header, Screen } from '@/components/navigation';
 import { Column, SectionTitle, StateView } from '@/components/ui';
 import type { TabProps } from '@/navigation/params';
-import { ActiveOrderCard, PastOrderCard } from './OrderCards';
+import { ActiveOrders, PastOrderCard } from './OrderCards';
 import { useOrders } from './useOrders';
 
 export function OrdersScreen({ navigation }: TabProps<'Orders'>) {
@@ -21,10 +21,7 @@ export function OrdersScreen({ navigation }: TabProps<'Orders'>) {
         onRefresh={refetch}
         ListHeaderComponent={
           <Column>
-            {active.length > 0 && <SectionTitle title={t('orders.active')} />}
-            {active.map((order) => (
-              <ActiveOrderCard key={order.id} order={order} />
-            ))}
+            <ActiveOrders title={t('orders.active')} orders={active} />
             {past.length > 0 && <SectionTitle title={t('orders.past')} />}
           </Column>
         }

@@ -168,6 +168,9 @@ export function turnOf(order: Order, now: number): Turn {
   }
 }
 
+export const needsAttention = (order: OrderSummary): boolean =>
+  !!order.pausedFor || !!order.waitingSince || order.stalled || order.costAnswer === 'waiting';
+
 function wasLeftPaused({ events = [] }: Order): boolean {
   const reason = events
     .filter(({ kind }) => kind === 'released' || kind === 'confirmed')

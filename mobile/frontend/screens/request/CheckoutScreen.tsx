@@ -108,7 +108,7 @@ function Checkout({ header, draft, values, formQuote, onEdit }: CheckoutProps) {
     label: t('card.add'),
     busy: addCard.isPending,
     disabled: !online,
-    onPress: () => addCard.mutate(),
+    onPress: () => addCard.mutate(undefined, { onSuccess: reset }),
   };
   const footer = (
     <>

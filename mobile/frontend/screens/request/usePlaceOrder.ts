@@ -34,7 +34,12 @@ export function usePlaceOrder(draft: Draft) {
     async mutationFn(request: Args<'createOrder'>) {
       await Promise.all(draft.values.photos.map((key) => upload(key)));
       await change({ unanswered: true });
-      const order = await call('createOrder', request);
+      const order = await call('createOrder', request).catch(async (error: unknown) => {
+        // Had an earlier try made the order, the server would have answered with it.
+        if (isFinalRefusal(error) || isRefusal(error, 'action_required', 'payment_pending'))
+          await change({ unanswered: false });
+        throw error;
+      });
       return { order, isEarlier: draft.unanswered && !(isActive(order.status) && fulfils(order, request)) };
     },
     async onSuccess({ order, isEarlier }) {
@@ -57,10 +62,7 @@ export function usePlaceOrder(draft: Draft) {
     },
     async onError(error, { pickup, dropoff }) {
       haptics.error();
-      if (!isFinalRefusal(error) && !isRefusal(error, 'action_required', 'payment_pending')) return;
-      // Had an earlier try made the order, the server would have answered with it.
-      await change({ unanswered: false });
-      refresh('getMe');
+      if (isRefusal(error)) refresh('getMe');
       if (isRefusal(error, 'amount_changed')) {
         refresh('listPlaces');
         // Without a new quote the old amount is sent again, and is refused again.
