@@ -42,8 +42,9 @@ export function MapSurface<Place extends MapPlace>({
   const [steered, steer] = useState(fitted);
   const camera = onPick ? steered : fitted;
 
-  // A pin may be moved from outside, as by "Use my location", to where the camera isn't looking.
-  const positions = pins.map(({ lat, lng }) => `${lat},${lng}`).join();
+  // A pin may be moved from outside, as by "Use my location", to where the camera isn't looking,
+  // or be cut off when a message takes some of the map's room.
+  const positions = [size.height, ...pins.map(({ lat, lng }) => `${lat},${lng}`)].join();
   const [followed, setFollowed] = useState(positions);
   if (followed !== positions) {
     setFollowed(positions);

@@ -179,6 +179,7 @@ export const order = {
     amount: 'Tip amount',
     add: 'Add a tip',
     change: 'Change tip',
+    changeShort: 'Change',
     given: 'You tipped {{amount}}',
     notGiven: 'No tip yet',
     until: 'Editable until {{time}} {{day}}',

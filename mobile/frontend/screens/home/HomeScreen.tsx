@@ -43,7 +43,9 @@ export function HomeScreen({ navigation }: TabProps<'Home'>) {
         <DebtCard
           key={debt.id}
           debt={debt}
-          onOpenOrder={() => navigation.navigate('OrderDetail', { id: debt.orderId })}
+          onOpenOrder={
+            debt.inherited ? undefined : () => navigation.navigate('OrderDetail', { id: debt.orderId })
+          }
         />
       ))}
       <ActiveOrders title={t('home.urgent')} orders={active.filter(needsAttention)} />

@@ -10,7 +10,6 @@ import { DebtCard } from '@/components/payment';
 import { Button, StateView } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useMe } from '@/hooks/useMe';
-import { usePlaces } from '@/hooks/usePlaces';
 import { i18n } from '@/locales';
 import type { ScreenProps } from '@/navigation/params';
 import { HandoffCards } from '@/screens/handoff/HandoffCards';
@@ -68,7 +67,6 @@ export function OrderDetailScreen({ route, navigation }: ScreenProps<'OrderDetai
 
 function Sections({ order }: { order: OrderView }) {
   const { id, status, pickup, dropoff, costAskedCents, deliveredAt } = order;
-  const { data: places } = usePlaces();
   const debts = useMe().debts.filter(({ orderId }) => orderId === id);
   return (
     <>
@@ -87,8 +85,6 @@ function Sections({ order }: { order: OrderView }) {
       {!isActive(status) && <OrderAgainButton order={order} variant={deliveredAt ? 'outline' : 'primary'} />}
       <MapView
         line
-        height={170}
-        places={places}
         pins={[
           { ...pickup, kind: 'pickup', label: pickup.name },
           { ...dropoff, kind: 'dropoff', label: dropoff.name },

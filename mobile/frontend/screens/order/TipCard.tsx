@@ -31,7 +31,16 @@ export function TipCard({ order, deliveredAt }: { order: OrderView; deliveredAt:
             ? t('tip.until', { time: formatTime(until), day: formatDay(until, now).toLowerCase() })
             : null
         }
-        trailing={changeable && <Button variant="text" label={action} onPress={() => setChanging(true)} />}
+        trailing={
+          changeable && (
+            <Button
+              variant="text"
+              label={tipCents ? t('tip.changeShort') : action}
+              aria-label={action}
+              onPress={() => setChanging(true)}
+            />
+          )
+        }
       />
       {tipUnderReviewCents !== null && (
         <Strip
