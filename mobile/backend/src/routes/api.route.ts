@@ -28,7 +28,7 @@ async function readInput(endpoint: Endpoint, request: Request, response: Respons
 }
 
 /** A route for each row of the endpoint table: sign-in, rate limit, validation, then its controller. */
-export function apiRoutes(controllers: Partial<Controllers>): Router {
+export function apiRoutes(controllers: Controllers): Router {
   const router = Router();
   for (const name of endpointNames) {
     const endpoint = endpoints[name];
