@@ -58,7 +58,7 @@ test('five wrong codes lock it, even sent at once; a reason goes on, and the ord
       pickUp(courier, order, { proof: { code: wrongFor(sender.code, by) } }).catch((error) => error.code),
     ),
   );
-  expect(answers.sort()).toEqual([...Array(2).fill('code_locked'), ...Array(5).fill('wrong_code')]);
+  expect(answers.sort()).toEqual([...Array(3).fill('code_locked'), ...Array(4).fill('wrong_code')]);
   await refused(moves.picked_up(), { code: 'code_locked' });
 
   await pickUp(courier, order, { proof: { noCodeReason: 'code_refused' } });

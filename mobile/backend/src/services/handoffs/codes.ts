@@ -74,7 +74,8 @@ export async function checkHandoff(
     const wrongTries = [...new Set(handoff.wrongTries).add(`${key}:${proof.code}`)];
     await handoff.update({ wrongTries });
     tell([order.courierId], 'order:changed', { id: order.id });
-    return new Refusal('wrong_code', { triesLeft: triesLeft(wrongTries) });
+    const left = triesLeft(wrongTries);
+    return new Refusal(left > 0 ? 'wrong_code' : 'code_locked', { triesLeft: left });
   }
   await handoff.update({ code: null });
   return 'code' in proof
