@@ -238,6 +238,18 @@ describe('payment tokens', () => {
     expect((await again.call('listOrders', { scope: 'past' })).items).toEqual([]);
   });
 
+  test('stay for the day in which a tip can be raised', async () => {
+    const { orderer, courier } = await makePair(server);
+    const { id } = await orderAt('delivered', orderer, courier);
+    await courier.call('deleteMe');
+    clock.advance(0.9 * DAY);
+    await server.drain();
+    await server.drain();
+    await orderer.call('changeTip', { id, key: key(), tipCents: 300 });
+    await server.drain();
+    expect(server.sandbox.ledger.order(id).paidOut).toBe(620);
+  });
+
   test('stay until a failed payout has gone through, then go', async () => {
     const { orderer, courier } = await makePair(server);
     await server.drain();

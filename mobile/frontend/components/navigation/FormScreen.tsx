@@ -1,10 +1,9 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { Button, Strip } from '@/components/ui';
-import { useDialog } from '@/context/DialogContext';
+import { useConfirmDiscard } from '@/hooks/useConfirmDiscard';
 import { Header } from './Header';
 import { Screen } from './Screen';
 
@@ -55,20 +54,12 @@ export function FormScreen<Values extends FieldValues, Checked>({
 
 /** A form that closes once it is saved, and asks before closing otherwise. */
 export function EditScreen<Values extends FieldValues, Checked>(props: FormScreenProps<Values, Checked>) {
-  const { t } = useTranslation('account');
   const navigation = useNavigation();
-  const dialog = useDialog();
+  const confirmDiscard = useConfirmDiscard();
   const { isDirty, isSubmitSuccessful: saved } = useFormState({ control: props.control });
 
   usePreventRemove(isDirty && !saved, async ({ data }) => {
-    const discard = await dialog.confirm({
-      title: t('discard.title'),
-      message: t('discard.message'),
-      confirmLabel: t('discard.confirm'),
-      cancelLabel: t('discard.cancel'),
-      destructive: true,
-    });
-    if (discard) navigation.dispatch(data.action);
+    if (await confirmDiscard()) navigation.dispatch(data.action);
   });
 
   useEffect(() => {

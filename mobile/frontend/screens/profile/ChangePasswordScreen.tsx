@@ -25,7 +25,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
   const { control } = form;
   const submit = useSubmit(form, async (values) => {
     await call('changePassword', values);
-    await dialog.success({ title: t('password.saved') });
+    void dialog.success({ title: t('password.saved') });
     if (navigation.isFocused()) navigation.goBack();
   });
   return (

@@ -26,7 +26,7 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
   const kind = useWatch({ control, name: 'kind' });
   const submit = useSubmit(form, async (report) => {
     await send.mutateAsync({ ...report, orderId });
-    await dialog.success({ title: t('report.sent'), message: t('report.sentHint', { email }) });
+    void dialog.success({ title: t('report.sent'), message: t('report.sentHint', { email }) });
   });
 
   const kinds = ReportInput.shape.kind.options.map((value) => ({ value, label: t(`report.${value}`) }));
