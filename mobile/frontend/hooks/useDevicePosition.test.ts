@@ -4,6 +4,7 @@ import { useDevicePosition } from './useDevicePosition';
 
 jest.mock('expo-location', () => ({
   Accuracy: {},
+  getForegroundPermissionsAsync: async () => ({ granted: true }),
   requestForegroundPermissionsAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
 }));
@@ -26,4 +27,14 @@ test.each([
   const [found] = await act(() => Promise.all([result.current.locate(), jest.runAllTimersAsync()]));
   expect(found).toEqual(expected);
   expect(result.current).toMatchObject({ ...expected, locating: false });
+});
+
+test('following asks nothing, and keeps the last position when the signal goes', async () => {
+  Location.getCurrentPositionAsync.mockResolvedValue(silence).mockResolvedValueOnce(here);
+  const { result } = renderHook(() => useDevicePosition(center, { follow: true }));
+
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  expect(Location.getCurrentPositionAsync).toHaveBeenCalledTimes(2);
+  expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+  expect(result.current).toMatchObject({ source: 'device', point: { lat: 38.99, lng: -76.95 } });
 });

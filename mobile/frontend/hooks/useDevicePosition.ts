@@ -5,6 +5,7 @@ import { useCallback, useEffect, useState } from 'react';
 const PROMPT_MS = 20_000;
 /** Indoors, a phone may never answer. */
 const POSITION_MS = 8000;
+const FOLLOW_MS = 45_000;
 
 type Fix = { source: 'device'; point: Point } | { source: 'denied' | 'unavailable'; point?: undefined };
 
@@ -21,12 +22,18 @@ function within<T>(ms: number, work: Promise<T>) {
   });
 }
 
-async function readFix(permission: () => Promise<{ granted: boolean }>): Promise<Fix> {
+async function readFix({ mayAsk }: { mayAsk: boolean }): Promise<Fix> {
+  const permission = mayAsk
+    ? Location.requestForegroundPermissionsAsync
+    : Location.getForegroundPermissionsAsync;
   try {
     if (!(await within(PROMPT_MS, permission())).granted) return { source: 'denied' };
     const { coords } = await within(
       POSITION_MS,
-      Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }),
+      Location.getCurrentPositionAsync({
+        accuracy: Location.Accuracy.High,
+        mayShowUserSettingsDialog: mayAsk,
+      }),
     );
     return { source: 'device', point: { lat: coords.latitude, lng: coords.longitude } };
   } catch {
@@ -35,22 +42,29 @@ async function readFix(permission: () => Promise<{ granted: boolean }>): Promise
 }
 
 /**
- * Where the phone is, or else `fallback`. Only `locate` asks for permission; with `onMount`, the position is
- * read at once where that was already given.
+ * Where the phone is, or else `fallback`. Only `locate` asks for permission; with `follow`, the position is
+ * read at once and then at intervals, where that was already given.
  */
-export function useDevicePosition(fallback: Point, { onMount = false } = {}) {
+export function useDevicePosition(fallback: Point, { follow = false } = {}) {
   const [fix, setFix] = useState<Fix>();
   const [locating, setLocating] = useState(false);
   const { lat, lng } = fallback;
 
   useEffect(() => {
-    if (onMount)
-      void readFix(Location.getForegroundPermissionsAsync).then((first) => setFix((later) => later ?? first));
-  }, [onMount]);
+    if (!follow) return;
+    async function read() {
+      const found = await readFix({ mayAsk: false });
+      // Indoors, the last position is better than none.
+      setFix((known) => (found.point ? found : (known ?? found)));
+    }
+    void read();
+    const timer = setInterval(read, FOLLOW_MS);
+    return () => clearInterval(timer);
+  }, [follow]);
 
   const locate = useCallback(async (): Promise<DevicePosition> => {
     setLocating(true);
-    const found = await readFix(Location.requestForegroundPermissionsAsync);
+    const found = await readFix({ mayAsk: true });
     setFix(found);
     setLocating(false);
     return { source: found.source, point: found.point ?? { lat, lng } };

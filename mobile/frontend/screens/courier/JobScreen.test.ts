@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import {
@@ -30,7 +31,7 @@ async function acceptJob() {
     sam.call('createOrder', orderRequest(campus, { itemCostEstimateCents: 1000, tipCents: 200 })),
   );
   await press('Accept');
-  return { server, app, order: () => sam.call('getOrder', { id }) };
+  return { server, app, sam, id, order: () => sam.call('getOrder', { id }) };
 }
 
 test('a job is accepted, bought and delivered, with a haptic for each move', async () => {
@@ -68,4 +69,15 @@ test('offline, what was entered outlives a restart, and nothing reads as deliver
     itemCostActualCents: 1100,
     attachments: [{ kind: 'receipt' }, { kind: 'dropoff' }],
   });
+});
+
+test('a cancel shows on the open job, and its private details leave the phone', async () => {
+  const { sam, id } = await acceptJob();
+  const stored = async () => String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  expect(await stored()).toContain('Room 214');
+
+  await happen(() => sam.call('cancelOrder', { id, key: id, chargeCents: 200 }));
+  expect(screen.getByText('This job was cancelled')).toBeOnTheScreen();
+  await press('Done');
+  expect(await stored()).not.toContain('Room 214');
 });

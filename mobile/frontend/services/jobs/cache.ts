@@ -23,3 +23,14 @@ export function showJob(queries: QueryClient, job: JobView): void {
       : [...jobs, job],
   );
 }
+
+/** Names, phones and rooms are the courier's to see only while they hold the job. */
+export function forgetOtherJobs(queries: QueryClient, held: JobView[]): void {
+  for (const [key, job] of queries.getQueriesData<JobView>({
+    queryKey: queryKey('getJob'),
+    type: 'inactive',
+  })) {
+    if (job && isHeld(job.status) && !held.some(({ id }) => id === job.id))
+      queries.removeQueries({ queryKey: key });
+  }
+}

@@ -98,7 +98,12 @@ function createJobQueue({ call, queries, storage }: Account, photos: PhotoFiles)
     add: (tap: Tap) =>
       moves.update((all) => {
         const earlier = all.find(({ jobId, kind }) => jobId === tap.jobId && kind === tap.kind);
-        const move = { ...tap, key: newKey(), tappedAt: earlier?.tappedAt ?? new Date().toISOString() };
+        const sameHandoff = earlier && earlier.outcome === tap.outcome;
+        const move = {
+          ...tap,
+          key: newKey(),
+          tappedAt: sameHandoff ? earlier.tappedAt : new Date().toISOString(),
+        };
         if (!earlier) return [...all, move];
         return earlier.refusal ? all.map((other) => (other === earlier ? move : other)) : all;
       }),

@@ -140,6 +140,16 @@ test('500 jobs are all sorted, and only those near the screen are drawn', async 
   await expectCards(page, ['$12.20', '$8.18']);
 
   await page.mouse.move(200, 500);
+  await page.mouse.wheel(0, 2000);
+  const watched = jobCards(page).filter({ hasText: '$8.09' });
+  await expect(watched).toBeInViewport();
+  const top = async () => Math.round((await watched.boundingBox()).y);
+  await watched.hover();
+  const before = await top();
+  await orderer.call('cancelOrder', { id, key: key(), chargeCents: 0 });
+  await expect(page.getByRole('tab', { name: 'Open Jobs · 499' })).toBeVisible();
+  await expect.poll(top, 'The card in view stays under the thumb').toBe(before);
+
   await expect(async () => {
     await page.mouse.wheel(0, 200_000);
     await expect(text(page, 'no tip yet')).toBeInViewport({ timeout: 500 });

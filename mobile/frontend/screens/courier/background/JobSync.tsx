@@ -3,6 +3,7 @@ import { useDevice } from '@/context/DeviceContext';
 import { useAccount } from '@/context/SessionContext';
 import { useNow } from '@/hooks/useNow';
 import { useOnline } from '@/hooks/useOnline';
+import { forgetOtherJobs } from '@/services/jobs/cache';
 import { keepCopiesOf } from '@/services/jobs/photoCopies';
 import { useJobQueue } from '../hooks/useJobQueue';
 import { useMyJobs } from '../hooks/useMyJobs';
@@ -21,6 +22,7 @@ export function JobSync() {
   const copying = useRef(Promise.resolve());
 
   useEffect(() => void queue.tidy(), [queue]);
+  useEffect(() => jobs && forgetOtherJobs(account.queries, jobs), [account, jobs, tick]);
 
   useEffect(() => {
     if (!online) return;

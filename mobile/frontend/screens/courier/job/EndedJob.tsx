@@ -49,7 +49,7 @@ export function EndedJob({ id }: { id: string }) {
   const job = query.data && !isHeld(query.data.status) ? query.data : undefined;
   const released = summary?.ending === 'released' || isRefusal(query.error, 'job_ended', 'not_found');
   const cancelled = summary?.ending === 'cancelled' || job?.status === 'cancelled';
-  const lost = released ? 'released' : cancelled && 'cancelled';
+  const lost = released ? 'released' : cancelled && (job?.pickedUpAt ? 'closed' : 'cancelled');
   const trip = summary && t('trip', { pickupName: summary.pickupName, dropoffName: summary.dropoffName });
 
   return (

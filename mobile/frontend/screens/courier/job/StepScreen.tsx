@@ -15,7 +15,6 @@ import { useStops } from '../hooks/useStops';
 import type { TapFields } from '../hooks/useTap';
 import { dotted } from '../words';
 import { StopCard } from './StopCard';
-import { isAboutCode } from './useProofTask';
 
 export interface StepProps {
   job: HeldJob;
@@ -97,7 +96,7 @@ export function StepScreen({
           {refused?.refusal && (
             <Strip
               tone="warning"
-              text={`${t(`sync.refused.${refused.kind}`)}. ${isAboutCode(refused.refusal) ? t('sync.fixCode') : refused.refusal.message}`}
+              text={`${t(`sync.refused.${refused.kind}`)}. ${refused.refusal.code === 'wrong_code' ? t('sync.fixCode') : refused.refusal.message}`}
             />
           )}
           <Row wrap gap="sm" align="stretch">

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ProofField } from '@/screens/handoff/ProofField';
 import type { HeldJob } from '@/services/jobs/moves';
 
-export const isAboutCode = ({ code }: ErrorBody): boolean =>
+const isAboutCode = ({ code }: ErrorBody): boolean =>
   code === 'wrong_code' || code === 'code_locked' || code === 'code_required';
 
 interface Entry {

@@ -5,20 +5,30 @@ import { SpotPicker } from '@/components/places';
 import { Button, Icon, IconButton, Row, Strip, Text, Touchable } from '@/components/ui';
 import { makeStyles, radius, sizes, space } from '@/constants/theme';
 import { useDevice } from '@/context/DeviceContext';
+import { useDialog } from '@/context/DialogContext';
 import { haptics } from '@/services/haptics';
 import { SORTS } from '@/services/jobs/openJobs';
 import type { OpenJobsState } from './useOpenJobs';
 
 /** The two ways to order the list: by where the courier is going anyway, or else by a sort. */
 export function Ranking({ open: { headingTo, headTo, sort, sortBy, position } }: { open: OpenJobsState }) {
-  const { t } = useTranslation('courier');
+  const { t } = useTranslation(['courier', 'kit']);
+  const dialog = useDialog();
   const { apps } = useDevice();
   const styles = useStyles();
   const [picking, setPicking] = useState(false);
   const unlocated = (!!headingTo || sort === 'nearest') && !!position.source && position.source !== 'device';
 
   async function locate() {
-    if ((await position.locate()).source === 'denied') await apps.openSettings();
+    if ((await position.locate()).source !== 'denied') return;
+    const wanted = await dialog.confirm({
+      icon: 'map-pin',
+      title: t('open.locationOff'),
+      message: t('open.locationOffHint'),
+      confirmLabel: t('kit:permission.openSettings'),
+      cancelLabel: t('kit:notNow'),
+    });
+    if (wanted) await apps.openSettings();
   }
 
   return (
