@@ -1,5 +1,7 @@
 import { HOUR, MINUTE } from '@quadhop/contract';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { query } from '../../../dev/database';
+import { runtime } from '../../../mobile/backend/src/runtime';
 import { admin, deliver, makePair, orderAt, pickUp, placeOrder } from '../../support';
 import { answerCost, answerTo, cancel, changeTip, openReports, wait } from '../../support/steps';
 import { useServer } from '../../support/useServer';
@@ -78,4 +80,25 @@ test('a long outage tells the operator once for each payment, even one with no o
   expect(server.sandbox.ledger.customer(orderer.id)).toMatchObject({ captured: 400, openHolds: 0 });
   expect(server.sandbox.ledger.customer(courier.id).paidOut).toBe(320);
   expect(await stuck()).toEqual([]);
+});
+
+test('no transaction is open while the provider is asked', async () => {
+  const { orderer, courier } = await makePair(server);
+  const { payments } = runtime();
+  const { perform } = payments;
+  const openDuring = {};
+  const watched = vi.spyOn(payments, 'perform').mockImplementation(async (key, request) => {
+    const open = await query(
+      server.database.url,
+      `SELECT 1 FROM pg_stat_activity WHERE datname = current_database() AND state = 'idle in transaction'`,
+    );
+    openDuring[request.kind] = (openDuring[request.kind] ?? 0) + open.length;
+    return perform(key, request);
+  });
+  onTestFinished(() => watched.mockRestore());
+
+  await changeTip(orderer, await orderAt('delivered', orderer, courier, { tipCents: 300 }), 0);
+  await cancel(orderer, await placeOrder(orderer), 0);
+  await server.drain();
+  expect(openDuring).toEqual({ authorize: 0, capture: 0, refund: 0, release: 0, payout: 0 });
 });
