@@ -1,9 +1,9 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
-import type { ScrollView } from 'react-native';
 import { Button, Strip } from '@/components/ui';
 import { useConfirmDiscard } from '@/hooks/useConfirmDiscard';
+import { useLastErrorInView } from '@/hooks/useLastErrorInView';
 import { Header } from './Header';
 import { Screen } from './Screen';
 
@@ -28,13 +28,8 @@ export function FormScreen<Values extends FieldValues, Checked>({
   children,
   ...header
 }: FormScreenProps<Values, Checked>) {
-  const { errors, isSubmitting, submitCount } = useFormState({ control });
-  const scroller = useRef<ScrollView>(null);
-  const onlyEndIsWrong = Object.keys(errors).join() === endsWith;
-
-  useEffect(() => {
-    if (onlyEndIsWrong) scroller.current?.scrollToEnd();
-  }, [onlyEndIsWrong, submitCount]);
+  const { errors, isSubmitting } = useFormState({ control });
+  const scroller = useLastErrorInView(control, endsWith);
 
   return (
     <Screen

@@ -1,11 +1,10 @@
 import { ATTESTATION, isRefusal } from '@quadhop/contract';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type ScrollView } from 'react-native';
 import { Card } from '@/components/cards';
 import { FormCheckbox, FormField } from '@/components/forms';
 import { Strip, Text } from '@/components/ui';
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { useLastErrorInView } from '@/hooks/useLastErrorInView';
 import { useMe } from '@/hooks/useMe';
 import { putErrorOnForm } from '@/services/formErrors';
 import { studentValues, type useStudentForm } from './forms';
@@ -21,17 +20,10 @@ export function StudentStep({ form, onDone }: StepProps & { form: ReturnType<typ
       onDone(me);
     },
   });
-  const scroller = useRef<ScrollView>(null);
-  const save = () =>
-    form.handleSubmit(
-      ({ studentId }) => saving.mutate({ studentId, attestationVersion: ATTESTATION.version }),
-      (errors) => {
-        if (errors.studentId) return;
-        // The unticked box may be under the keyboard, or below a small screen.
-        Keyboard.dismiss();
-        scroller.current?.scrollToEnd();
-      },
-    )();
+  const scroller = useLastErrorInView(form.control, 'attested');
+  const save = form.handleSubmit(({ studentId }) =>
+    saving.mutate({ studentId, attestationVersion: ATTESTATION.version }),
+  );
   const isTaken = isRefusal(saving.error, 'student_id_taken');
 
   return (
