@@ -1,6 +1,6 @@
 import { MINUTE, WINDOWS } from './limits';
 import { isHeld, type OrderStatus } from './status';
-import { after, toMillis, type Instant } from './time';
+import { toMillis, type Instant } from './time';
 
 const WALKING_METERS_PER_MINUTE = 80;
 /** Couriers are not tracked, so their walk to the pickup is assumed. */
@@ -27,9 +27,6 @@ export function estimateTimes(trip: Trip, now: Instant): { pickupAt: Date; dropo
   const dropoff = Math.max(soonest, pickup + walkingMinutes(trip.distanceMeters) * MINUTE);
   return { pickupAt: new Date(pickup), dropoffAt: new Date(dropoff) };
 }
-
-export const stallDeadline = (movedAt: Instant, readyAt: Instant | null): Date =>
-  after(Math.max(toMillis(movedAt), toMillis(readyAt ?? 0)), WINDOWS.stall);
 
 export const isTooFarAhead = (readyAt: Instant, now: Instant): boolean =>
   toMillis(readyAt) - toMillis(now) > WINDOWS.readyAhead;
