@@ -54,7 +54,7 @@ export const rules = {
   },
   acceptJob: {
     refusals: ({ order, courier }, { orders }) =>
-      order.courier === courier && order.status === 'accepted'
+      order.courier === courier && isHeld(order)
         ? {}
         : {
             already_taken: order.courier !== null,

@@ -1,9 +1,8 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import pg from 'pg';
 import { Sequelize, Transaction } from 'sequelize';
-import { log } from '../log';
 import { attachModels } from './define';
-import { driver } from './driver';
+import { driver, surviveDrops } from './driver';
 
 // Every query inside `transaction` joins it without being told.
 const scope = new AsyncLocalStorage<Map<string, unknown>>();
@@ -31,13 +30,9 @@ export function database(): Sequelize {
   return sequelize;
 }
 
-/** A pool for a library that speaks to `pg` itself. A dropped connection must not end the process. */
-export function createPool(url: string, max: number): pg.Pool {
-  const warn = (err: Error) => log.warn({ err }, 'A database connection dropped');
-  return new pg.Pool({ connectionString: url, max })
-    .on('error', warn)
-    .on('connect', (client) => client.on('error', warn));
-}
+/** A pool for a library that speaks to `pg` itself. Its clients log their own drops. */
+export const createPool = (url: string, max: number): pg.Pool =>
+  new pg.Pool({ connectionString: url, max }).on('error', () => undefined).on('connect', surviveDrops);
 
 /** For hot paths and set operations. Everything else goes through the models. */
 export async function sql<Row extends object>(text: string, ...bind: unknown[]): Promise<Row[]> {

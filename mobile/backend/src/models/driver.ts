@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { log } from '../log';
 
 // Counts, sums and sequence numbers all fit a JavaScript number.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -11,8 +12,19 @@ function nameOf(text: string): string | undefined {
   return names.get(text);
 }
 
+/** Without a listener, a dropped connection would end the process. */
+export function surviveDrops(client: pg.ClientBase): void {
+  client.on('error', (err) => log.warn({ err }, 'A database connection dropped'));
+}
+
 /** Sequelize never names a statement, so PostgreSQL would plan each one afresh, which costs more than running it. */
 class PreparingClient extends pg.Client {
+  constructor(config: pg.ClientConfig) {
+    super(config);
+    // Sequelize itself starts listening only a moment after connecting.
+    surviveDrops(this);
+  }
+
   override query(...args: unknown[]): never {
     const [text, values, callback] = args;
     const isBound = typeof text === 'string' && Array.isArray(values);

@@ -1,4 +1,4 @@
-import { hasPassed, LIMITS, Refusal, WINDOWS } from '@quadhop/contract';
+import { hasPassed, isHeld, LIMITS, Refusal, WINDOWS } from '@quadhop/contract';
 import { selectList, sql, transaction, type User } from '../../models';
 import { announceUnlisted } from '../../sockets/announce';
 import { isWorking } from '../../sockets/rooms';
@@ -28,7 +28,7 @@ const isPaused = (courier: Courier, now: Date) => !hasPassed(courier.acceptsPaus
 /** Says why the job was not taken, unless this courier already has it. */
 async function refuseUnlessTheirs(courier: Courier, id: string, by: By, now: Date): Promise<void> {
   const order = await lockOrder(id);
-  if (order.courierId === courier.id && (order.status === 'accepted' || (await isRepeat(id, by)))) return;
+  if (order.courierId === courier.id && (isHeld(order.status) || (await isRepeat(id, by)))) return;
 
   requireWorking(courier);
   if (order.campusId !== courier.campusId) throw new Refusal('not_found');
