@@ -22,3 +22,14 @@ test('a kept photo outlives the cache, uploads as a JPEG part, and can be remove
   await photos.remove(key);
   await expect(photos.append(form, 'photo', key)).rejects.toThrow('no longer on this phone');
 });
+
+test('a server photo is downloaded with its headers, into the same folder', async () => {
+  const source = { uri: 'https://quadhop.invalid/api/photos/1', headers: { Authorization: 'Bearer token' } };
+  const download = jest
+    .spyOn(File, 'downloadFileAsync')
+    .mockImplementation(async (_uri, file) => file.write('ticket'));
+
+  const uri = await photos.uri(await photos.download(source));
+  expect(download).toHaveBeenCalledWith(source.uri, expect.any(File), { headers: source.headers });
+  expect(await new File(uri).text()).toBe('ticket');
+});

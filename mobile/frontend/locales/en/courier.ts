@@ -30,7 +30,7 @@ export const courier = {
     withTip: 'with {{amount}} tip',
     noTip: 'no tip yet',
     minutesLeft: '{{minutes}} min left',
-    away: '{{minutes}} min away',
+    away: '{{minutes}}\u00a0min\u00a0away',
     onYourWay: 'On your way · +{{minutes}} min',
     detour: '+{{minutes}} min of walking',
     front: 'You front up to {{amount}}, repaid',

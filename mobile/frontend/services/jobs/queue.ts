@@ -60,16 +60,18 @@ function createJobQueue({ call, queries, storage }: Account, photos: PhotoFiles)
     await (move.kind === 'deliver' ? drafts.discard : drafts.discardCost)(move.jobId);
   }
 
-  function waitsForApproval({ kind, jobId }: Move) {
+  async function waitsForApproval({ kind, jobId }: Move) {
     const job = queries.getQueryData(queryKey('listMyJobs'))?.find(({ id }) => id === jobId);
-    return kind === 'deliver' && !!job && costStanding(job, Date.now()) === 'waiting';
+    if (kind !== 'deliver' || !job || costStanding(job, Date.now()) !== 'waiting') return false;
+    // On a patchy signal the news of an answer is easily missed.
+    return costStanding(await call('getJob', { id: jobId }), Date.now()) === 'waiting';
   }
 
   async function drain(id: string) {
     try {
       for (;;) {
         const move = (await moves.read()).find(({ jobId }) => jobId === id);
-        if (!move || move.refusal || waitsForApproval(move) || !onlineManager.isOnline()) return;
+        if (!move || move.refusal || !onlineManager.isOnline() || (await waitsForApproval(move))) return;
         await settle(move);
       }
     } catch {

@@ -163,6 +163,16 @@ test.describe('a queued "Delivered" behind an unapproved cost', () => {
     expect(await ledgerOf(server, order)).toMatchObject({ captured: 1900, paidOut: 1820 });
   });
 
+  test('goes even if the news of its approval is lost', async ({ server, open }) => {
+    const { orderer, order, page } = await waitingForApproval(server, open);
+    await page.routeWebSocket(/socket\.io/, () => undefined);
+    await Promise.all([page.waitForResponse('**/jobs/mine'), restart(page)]);
+    await openMyJobs(page);
+    await expect(text(page, 'Waiting to sync')).toBeVisible();
+    await orderer.call('answerCost', { id: order.id, key: key(), amountCents: 1500, approve: true });
+    await expect(heading(page, 'You hold no jobs')).toBeVisible({ timeout: 30_000 });
+  });
+
   test('goes at the held amount after ten minutes of silence', async ({ server, open, advanceClock }) => {
     const { order, page } = await waitingForApproval(server, open);
     await advanceClock(WINDOWS.costAnswer);

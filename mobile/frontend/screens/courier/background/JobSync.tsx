@@ -18,7 +18,7 @@ export function JobSync() {
   const queue = useJobQueue();
   const online = useOnline();
   const tick = useNow();
-  const jobs = useMyJobs().query.data;
+  const jobs = useMyJobs({ refetchOnMount: true }).query.data;
   const copying = useRef(Promise.resolve());
 
   useEffect(() => void queue.tidy(), [queue]);

@@ -6,9 +6,9 @@ import { useStored } from '@/hooks/useStored';
 import { MOVES, withMoves } from '@/services/jobs/moves';
 
 /** The jobs held, with the moves that wait on this phone. `JobSync` keeps them fresh. */
-export function useMyJobs() {
+export function useMyJobs({ refetchOnMount = false } = {}) {
   const enabled = useMe().courierStatus !== 'none';
-  const query = useApiQuery('listMyJobs', {}, { enabled, refetchOnMount: false });
+  const query = useApiQuery('listMyJobs', {}, { enabled, refetchOnMount });
   const [moves] = useStored(MOVES);
   const { data } = query;
   const jobs = useMemo(() => moves && data?.map((job) => withMoves(job, moves)), [data, moves]);
