@@ -18,6 +18,7 @@ import {
   placeOrder,
   uploadPhoto,
 } from '../../support';
+import { makeApplicant } from '../../support/applicants';
 import { useServer } from '../../support/useServer';
 import {
   changeEmail,
@@ -224,6 +225,30 @@ test('a name is plain text, whatever its punctuation', async () => {
   ]);
 });
 
+test('what was ordered stays as written, even if it shares a word with its courier’s name', async () => {
+  const { campus, orderer } = await makePair(server);
+  const courier = await makeCourier(server, campus, { name: 'Will Brown' });
+  const written = { description: 'Brown rice bowl', note: 'I will be outside' };
+  const { id } = await orderAt('delivered', orderer, courier, written);
+  await courier.call('deleteMe');
+  expect(await orderer.call('getOrder', { id })).toMatchObject(written);
+});
+
+test('an account that claims an orderer’s phone takes nothing out of their orders', async () => {
+  const { campus, orderer, courier } = await makePair(server);
+  const lent = { ...BETWEEN_FRIENDS, ordererIs: 'recipient', useCodes: false };
+  const order = await orderAt('delivered', orderer, courier, lent);
+  await (await makeUser(server, campus, { phone: orderer.phone })).call('deleteMe');
+  expect(await orderer.call('getOrder', { id: order.id })).toEqual(order);
+});
+
+test('the link of a friend who has deleted their account cannot be replaced', async () => {
+  const { campus, orderer, courier } = await makePair(server);
+  const { id } = await orderAt('delivered', orderer, courier, { ...BETWEEN_FRIENDS, useCodes: false });
+  await (await makeUser(server, campus, { phone: BETWEEN_FRIENDS.senderPhone })).call('deleteMe');
+  expect(await outcome(orderer.call('replaceLink', { id, key: key(), party: 'sender' }))).toBe('not_found');
+});
+
 describe('payment tokens', () => {
   test('go at once when nothing is owed, and the address is as new', async () => {
     const { orderer, courier } = await makePair(server);
@@ -359,6 +384,28 @@ describe('signing up again', () => {
     await admin('couriers', 'reinstate', email);
     await third.call('deleteMe');
     expect((await signUp(server, email)).me.courierStatus).toBe('none');
+  });
+
+  async function suspendedAddress(campus) {
+    const { email, call } = await makeCourier(server, campus);
+    await admin('couriers', 'suspend', email, '--reason', 'Kept an order');
+    await call('deleteMe');
+    return email;
+  }
+
+  test('lifting an inherited suspension does not approve someone who had only applied', async () => {
+    const campus = await makeCampus();
+    const [applicant, email] = [await makeApplicant(server, campus), await suspendedAddress(campus)];
+    expect((await changeEmail(server, applicant, email)).courierStatus).toBe('suspended');
+    await admin('couriers', 'reinstate', email);
+    expect((await applicant.call('getMe')).courierStatus).toBe('none');
+  });
+
+  test('an inherited suspension releases the jobs not yet picked up', async () => {
+    const { campus, orderer, courier } = await makePair(server);
+    const { id } = await orderAt('accepted', orderer, courier);
+    await changeEmail(server, courier, await suspendedAddress(campus));
+    expect(await orderer.call('getOrder', { id })).toMatchObject({ status: 'open', courier: null });
   });
 });
 

@@ -1,6 +1,7 @@
 import { Refusal } from '@quadhop/contract';
 import { Debt, sql, transaction, type User } from '../../models';
 import { announceAccount } from '../../sockets/announce';
+import { suspendCourier } from '../couriers/review';
 import { addressDigest } from './tries';
 import { lockUser } from './users';
 
@@ -29,11 +30,9 @@ async function inherit(heir: User, deletedId: string): Promise<void> {
   await Debt.update({ userId: heir.id }, { where: { userId: deletedId, settledAt: null } });
   await heir.update({
     unrecoveredTipCutCents: heir.unrecoveredTipCutCents + deleted.unrecoveredTipCutCents,
-    ...(deleted.courierStatus === 'suspended' && {
-      courierStatus: 'suspended',
-      courierStatusReason: 'An earlier account with your email address was suspended.',
-    }),
   });
+  if (deleted.courierStatus === 'suspended' && heir.courierStatus !== 'suspended')
+    await suspendCourier(heir, 'An earlier account with your email address was suspended.');
   await deleted.update({ courierStatus: 'none', unrecoveredTipCutCents: 0 });
   await sql(
     `INSERT INTO address_marks SELECT $1, address_digest FROM address_marks WHERE user_id = $2 ON CONFLICT DO NOTHING`,

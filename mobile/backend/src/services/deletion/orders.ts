@@ -3,11 +3,11 @@ import { Handoff, LOCKED, Order, sql, transaction, type User } from '../../model
 import { removePhotos } from '../photos/store';
 import { mentionsOf, redact } from './mentions';
 
-const END_OF = { sender: 'pickup', recipient: 'drop' } as const;
+const COLUMN_PREFIX = { sender: 'pickup', recipient: 'drop' } as const;
 
 /** A campus place is public and stays. A private pin moves to the campus's centre. */
 async function blurEnd(party: Party, orderIds: string[]): Promise<void> {
-  const end = END_OF[party];
+  const end = COLUMN_PREFIX[party];
   await sql(
     `UPDATE orders SET ${end}_detail = NULL, ${party}_name = NULL, ${party}_phone = NULL WHERE id = ANY($1)`,
     orderIds,
@@ -20,9 +20,9 @@ async function blurEnd(party: Party, orderIds: string[]): Promise<void> {
   await Handoff.destroy({ where: { orderId: orderIds, party } });
 }
 
-async function redactOrders(orderIds: string[], pattern: string): Promise<void> {
+async function redactOrders(orderIds: string[], pattern: string, ...columns: string[]): Promise<void> {
   for (const statement of [
-    `UPDATE orders SET ${redact('description', 'note', 'cancel_reason', 'pickup_detail', 'drop_detail')} WHERE id = ANY($1) AND ended_at IS NOT NULL`,
+    `UPDATE orders SET ${redact('cancel_reason', 'pickup_detail', 'drop_detail', ...columns)} WHERE id = ANY($1) AND ended_at IS NOT NULL`,
     `UPDATE messages SET ${redact('body')} WHERE order_id = ANY($1)`,
     `UPDATE ratings SET ${redact('comment')} WHERE order_id = ANY($1)`,
     `UPDATE reports SET ${redact('text')} WHERE order_id = ANY($1)`,
@@ -59,6 +59,7 @@ export async function anonymizeOrders(user: User, pattern: string): Promise<void
     all,
     user.id,
   );
+  // A description and a note were written before the order had a courier, so they cannot name one.
   await redactOrders(all, pattern);
 }
 
@@ -78,7 +79,8 @@ export async function removePhotosOf(userId: string): Promise<void> {
 export async function eraseAsContact(user: User): Promise<void> {
   for (const party of PARTIES) {
     await sql(
-      `INSERT INTO contact_erasures SELECT id, $1 FROM orders WHERE ${party}_phone = $2 ON CONFLICT DO NOTHING`,
+      `INSERT INTO contact_erasures SELECT id, $1::text FROM orders
+       WHERE ${party}_phone = $2 AND orderer_is <> $1 ON CONFLICT DO NOTHING`,
       party,
       user.phone,
     );
@@ -95,6 +97,7 @@ export const sweepContacts = (): Promise<void> =>
       const order = await Order.findByPk(id, { raw: true, rejectOnEmpty: true });
       const [name, phone] = [order[`${party}Name`], order[`${party}Phone`]];
       await blurEnd(party, [id]);
-      if (name && phone) await redactOrders([id], mentionsOf({ name, phone }).aboutThem);
+      if (name && phone)
+        await redactOrders([id], mentionsOf({ name, phone }).aboutThem, 'description', 'note');
     }
   });

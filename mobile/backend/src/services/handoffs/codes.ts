@@ -17,8 +17,9 @@ function newCode(order: Order, former?: string): string | null {
   return code === former ? newCode(order, former) : code;
 }
 
+/** An ended order loses the hand-off of a person who deletes their account. */
 const findHandoff = (order: Order, party: Party) =>
-  Handoff.findOne({ where: { orderId: order.id, party }, rejectOnEmpty: true });
+  Handoff.findOne({ where: { orderId: order.id, party }, rejectOnEmpty: new Refusal('not_found') });
 
 export const triesLeft = (wrongTries: string[]): number => LIMITS.handoffCodeTries - wrongTries.length;
 
