@@ -5,6 +5,7 @@ import * as SecureStore from 'expo-secure-store';
 import { AppRegistry } from 'react-native';
 import { io } from 'socket.io-client';
 import { createFakeServer, pass } from '../../test/app/launch';
+import { tokens } from './device/tokens';
 
 jest.mock('expo-secure-store');
 jest.mock('expo-notifications', () => ({
@@ -35,6 +36,7 @@ test('the production entry takes up the phone’s stored sign-in at the configur
     if (url.endsWith('/health')) return [200, ''];
     return url.endsWith('/api/me') ? [200, me] : [404, { code: 'not_found', message: 'Not here' }];
   });
+  await tokens.set('stored-token');
   SecureStore.getItemAsync.mockResolvedValue('stored-token');
   const register = jest.spyOn(AppRegistry, 'registerComponent');
 

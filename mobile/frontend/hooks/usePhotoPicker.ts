@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '@/context/DeviceContext';
 import { useDialog } from '@/context/DialogContext';
-import { pickJpeg, type PhotoSource } from '@/services/pickJpeg';
+import { pickJpeg, toJpeg, type PhotoSource } from '@/services/pickJpeg';
+import { takeStrandedPhoto } from '@/services/strandedPhoto';
 
 /** `pick` gives the key of a kept JPEG, or null after a change of mind or a problem that it has explained. */
 export function usePhotoPicker() {
@@ -11,11 +12,12 @@ export function usePhotoPicker() {
   const dialog = useDialog();
   const [busy, setBusy] = useState(false);
 
-  const askForSource = () =>
-    dialog.choose<PhotoSource>({
+  const askForSource = (stranded?: string) =>
+    dialog.choose<PhotoSource | { uri: string }>({
       title: t('photo.add'),
       icon: 'camera',
       options: [
+        ...(stranded ? [{ value: { uri: stranded }, label: t('photo.stranded') }] : []),
         { value: 'camera', label: t('photo.camera'), variant: 'primary' },
         { value: 'library', label: t('photo.library') },
       ],
@@ -33,10 +35,11 @@ export function usePhotoPicker() {
   }
 
   async function pick(): Promise<string | null> {
-    const source = await askForSource();
+    const source = await askForSource(await takeStrandedPhoto());
     if (!source) return null;
     setBusy(true);
     try {
+      if (typeof source === 'object') return await photos.keep(await toJpeg(source.uri));
       const result = await pickJpeg(source);
       if (result.status === 'picked') return await photos.keep(result.uri);
       if (result.status === 'denied') await explainDenial(source);

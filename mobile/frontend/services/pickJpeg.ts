@@ -10,7 +10,7 @@ export type PhotoSource = 'camera' | 'library';
 type PickResult = { status: 'picked'; uri: string } | { status: 'cancelled' | 'denied' };
 
 /** Always re-encodes, since the picker gives HEIC or PNG on iOS and a wrong type on Android. */
-async function toJpeg(uri: string) {
+export async function toJpeg(uri: string): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
   // Measured after decoding: the picker's own figures can be zero, or from before rotation.
   const original = await context.renderAsync();

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Column, Row, Text } from '@/components/ui';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -10,6 +11,7 @@ export interface FieldProps {
 }
 
 export function FieldError({ error }: { error?: string }) {
+  useAnnouncement(error);
   if (!error) return null;
   return (
     <Text variant="caption" weight="medium" color="danger" role="alert" aria-live="polite">

@@ -8,6 +8,7 @@ import { PhotoField } from './PhotoField';
 
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(async () => null),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
 }));
@@ -52,6 +53,18 @@ test.each([
   ImageManipulator.manipulate.mockReturnValue(decoded({ width, height }));
   await press('Choose from library');
   expect(onChange).toHaveBeenCalledWith([`kept ${saved}.jpeg`]);
+});
+
+test('a photo taken while Android closed the app is offered, not lost', async () => {
+  expect(screen.queryByText('Use the photo from just now')).toBeNull();
+  await press('Cancel');
+  ImagePicker.getPendingResultAsync.mockResolvedValueOnce({ assets: [{ uri: 'door.jpg' }] });
+  ImageManipulator.manipulate.mockReturnValue(decoded({ width: 800, height: 600 }));
+
+  await press('Add ticket');
+  await press('Use the photo from just now');
+  expect(ImageManipulator.manipulate).toHaveBeenCalledWith('door.jpg');
+  expect(onChange).toHaveBeenCalledWith(['kept 800x600.jpeg']);
 });
 
 test('a file that is no picture is explained', async () => {

@@ -2,8 +2,19 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { Icon, IconButton, Text, type IconName } from '@/components/ui';
-import { fonts, makeStyles, radius, sizes, space, typography, useTheme } from '@/constants/theme';
+import {
+  fonts,
+  makeStyles,
+  MAX_TEXT_SCALE,
+  radius,
+  sizes,
+  space,
+  typography,
+  useTheme,
+} from '@/constants/theme';
 import { Field, type FieldProps } from './Field';
+
+const NUMBER_PADS: TextInputProps['inputMode'][] = ['decimal', 'numeric', 'tel'];
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
   /** Counts towards this length without cutting off pasted text, as `maxLength` would. */
@@ -58,6 +69,9 @@ export function TextField({
           aria-invalid={!!error}
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors.muted}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          // iOS's number pads have no return key. Naming one puts it in a bar above them.
+          returnKeyType={NUMBER_PADS.includes(input.inputMode) ? 'done' : undefined}
           {...(password && { secureTextEntry: !revealed, autoCapitalize: 'none', autoCorrect: false })}
           {...input}
           onFocus={(event) => {

@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
-import { AccessibilityInfo, BackHandler, Platform, ScrollView, View } from 'react-native';
+import { BackHandler, Platform, ScrollView, View } from 'react-native';
 import { makeStyles, radius, space, type Tone } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { Button, type ButtonProps } from './Button';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
@@ -20,10 +21,8 @@ export function Dialog({ title, message, tone, icon, buttons, onDismiss }: Dialo
   const styles = useStyles();
   const box = useRef<View>(null);
 
-  useEffect(() => {
-    box.current?.focus();
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
+  useEffect(() => void box.current?.focus(), [title]);
 
   useEffect(() => {
     if (Platform.OS !== 'android') return;

@@ -1,6 +1,7 @@
-import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { useEffect, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { Keyboard, RefreshControl, ScrollView, StyleSheet, TextInput } from 'react-native';
 import { space, useTheme } from '@/constants/theme';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 
 export interface ScrollBodyProps {
   children?: ReactNode;
@@ -15,7 +16,7 @@ export function ScrollBody({ children, onRefresh, scrollRef, bottomInset }: Scro
   const { colors } = useTheme();
   const scroller = useRef<ScrollView>(null);
   const offset = useRef(0);
-  const [refreshing, setRefreshing] = useState(false);
+  const pull = usePullToRefresh(onRefresh);
   useImperativeHandle<ScrollView | null, ScrollView | null>(scrollRef, () => scroller.current);
 
   useEffect(() => {
@@ -29,12 +30,6 @@ export function ScrollBody({ children, onRefresh, scrollRef, bottomInset }: Scro
     return () => listener.remove();
   }, []);
 
-  async function refresh() {
-    setRefreshing(true);
-    await Promise.allSettled([onRefresh?.()]);
-    setRefreshing(false);
-  }
-
   return (
     <ScrollView
       ref={scroller}
@@ -43,14 +38,7 @@ export function ScrollBody({ children, onRefresh, scrollRef, bottomInset }: Scro
       onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y)}
       scrollEventThrottle={32}
       refreshControl={
-        onRefresh && (
-          <RefreshControl
-            refreshing={refreshing}
-            onRefresh={refresh}
-            tintColor={colors.brand}
-            colors={[colors.primary]}
-          />
-        )
+        onRefresh && <RefreshControl {...pull} tintColor={colors.brand} colors={[colors.primary]} />
       }
       contentContainerStyle={[styles.content, { paddingBottom: space.lg + bottomInset }]}
     >

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { radius, space, useTheme, type Tone } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -23,6 +24,7 @@ interface StripProps {
 /** Says what is happening, or whose turn it is. */
 export function Strip({ text, tone = 'info', icon = toneIcons[tone], trailing }: StripProps) {
   const { tones } = useTheme();
+  useAnnouncement(tone === 'danger' && Platform.OS === 'ios' && text);
   return (
     <Row
       role={tone === 'danger' ? 'alert' : undefined}

@@ -1,5 +1,5 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { colorOf, fonts, typography, useTheme, type ColorName } from '@/constants/theme';
+import { colorOf, fonts, MAX_TEXT_SCALE, typography, useTheme, type ColorName } from '@/constants/theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -14,7 +14,7 @@ export function Text({ variant = 'body', color = 'text', weight, align, style, .
   return (
     <NativeText
       // Type that is already large grows less, as it does in the system's own apps.
-      maxFontSizeMultiplier={type.fontSize >= typography.title.fontSize ? 1.4 : 2}
+      maxFontSizeMultiplier={type.fontSize >= typography.title.fontSize ? 1.4 : MAX_TEXT_SCALE}
       {...rest}
       style={[
         type,

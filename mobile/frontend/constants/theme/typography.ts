@@ -20,6 +20,9 @@ export const fonts = {
   bold: 'Inter_700Bold',
 } as const;
 
+/** How far text follows the system's size setting, which on iOS goes past three times. */
+export const MAX_TEXT_SCALE = 2;
+
 export const typography = {
   display: { fontFamily: fonts.bold, fontSize: 36, lineHeight: 44 },
   hero: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 34 },

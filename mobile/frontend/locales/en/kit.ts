@@ -38,6 +38,7 @@ export const kit = {
     add: 'Add a photo',
     camera: 'Take a photo',
     library: 'Choose from library',
+    stranded: 'Use the photo from just now',
     numbered: 'Photo {{number}}',
     enlarge: 'Enlarge: {{label}}',
     remove: 'Remove photo {{number}}',
