@@ -85,6 +85,12 @@ export function useDialogLayer() {
   return top === id ? { dialog, covered: false } : { covered: !!top };
 }
 
+/**
+ * While a sheet or photo is open, its screen must stay in front. Android hides the modal of a covered screen,
+ * and the dialogs in it; iOS takes no more touches if a modal goes while a camera or sheet is above it.
+ */
+export const useIsModalOpen = (): boolean => !!use(LayersContext).top;
+
 export function DialogLayer({ dialog, children }: { dialog?: DialogProps; children: ReactNode }) {
   return (
     <View style={styles.fill}>

@@ -1,7 +1,8 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { focusManager, useQuery } from '@tanstack/react-query';
-import { use, useEffect } from 'react';
+import { use, useEffect, useEffectEvent, useRef } from 'react';
 import { useDevice } from '@/context/DeviceContext';
+import { useIsModalOpen } from '@/context/DialogContext';
 import { useAccount } from '@/context/SessionContext';
 import { useRefresh } from '@/hooks/useApiQuery';
 import { useLiveEvent } from '@/hooks/useLiveEvent';
@@ -22,12 +23,37 @@ function usePushRegistration() {
   });
 }
 
+/** Opens a tapped notification's screen, as soon as no sheet is in the way. */
+function useOpenTapped() {
+  const { push } = useDevice();
+  const navigation = use(NavigationContainerRefContext);
+  const modalOpen = useIsModalOpen();
+  const tapped = useRef<unknown>(null);
+
+  const open = useEffectEvent(() => {
+    const { data: target } = NotificationTarget.safeParse(tapped.current);
+    if (modalOpen || !navigation || !target) return;
+    tapped.current = null;
+    openNotification(navigation, target);
+  });
+  useEffect(() => open(), [modalOpen]);
+  useEffect(
+    () =>
+      push.onTap(({ data }) => {
+        tapped.current = data;
+        open();
+      }),
+    [push],
+  );
+}
+
 /** Raises the server's alerts on the phone, and opens the screen of one that is tapped. */
 export function Notifications() {
   const { push } = useDevice();
   const navigation = use(NavigationContainerRefContext);
   const refresh = useRefresh();
   usePushRegistration();
+  useOpenTapped();
 
   function isReadingChat(id: string | null) {
     const { name, params = {} } = navigation?.getCurrentRoute() ?? {};
@@ -41,15 +67,6 @@ export function Notifications() {
   });
 
   useEffect(() => push.onMessage(() => refresh('listNotifications')), [push, refresh]);
-
-  useEffect(
-    () =>
-      push.onTap((message) => {
-        const { data: target } = NotificationTarget.safeParse(message.data);
-        if (navigation && target) openNotification(navigation, target);
-      }),
-    [push, navigation],
-  );
 
   return null;
 }

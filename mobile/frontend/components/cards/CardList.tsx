@@ -1,8 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
-import { useOnline } from '@/hooks/useOnline';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 
 interface CardListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
   /** Pull to refresh; the spinner stays until the promise settles. */
@@ -13,15 +12,7 @@ const Gap = () => <View style={styles.gap} />;
 
 /** A recycling list for a `Screen` that doesn't scroll, spaced like one that does. */
 export function CardList<Item>({ onRefresh, ...list }: CardListProps<Item>) {
-  const online = useOnline();
-  const [refreshing, setRefreshing] = useState(false);
-
-  async function refresh() {
-    setRefreshing(true);
-    await Promise.allSettled([onRefresh()]);
-    setRefreshing(false);
-  }
-
+  const pull = usePullToRefresh(onRefresh);
   return (
     <FlashList
       tabIndex={0}
@@ -29,9 +20,9 @@ export function CardList<Item>({ onRefresh, ...list }: CardListProps<Item>) {
       ListHeaderComponentStyle={styles.header}
       ItemSeparatorComponent={Gap}
       maintainVisibleContentPosition={{ disabled: true }}
-      // Offline, a refetch waits for as long as the connection does.
-      refreshing={refreshing && online}
-      onRefresh={refresh}
+      // Otherwise the list takes the first tap on any sheet opened from it, to close the keyboard.
+      keyboardShouldPersistTaps="handled"
+      {...pull}
       {...list}
     />
   );

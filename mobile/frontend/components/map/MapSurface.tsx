@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { Badge, Column, IconButton } from '@/components/ui';
 import { makeStyles, space } from '@/constants/theme';
 import { useDevice } from '@/context/DeviceContext';
+import { useGestures } from '@/hooks/useGestures';
 import type { MapPin, MapSize } from '@/services/tileMap';
 import { fit, gapBetween, heartOf, isInView, pan, toPoint, toSpot, zoom, type Spot } from './camera';
 import { MapDrawing, type MapPlace } from './MapDrawing';
-import { useMapGestures } from './useMapGestures';
 
 /** A tap this near a place's dot means that place. */
 const SNAP = 14;
@@ -58,7 +58,7 @@ export function MapSurface<Place extends MapPlace>({
   }
 
   const zoomBy = (factor: number) => steer((now) => zoom(now, factor));
-  const gestures = useMapGestures({
+  const gestures = useGestures({
     onTap: pickAt,
     onDrag: (by) => steer((now) => pan(now, by)),
     onPinch: zoomBy,

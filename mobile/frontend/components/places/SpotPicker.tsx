@@ -33,6 +33,7 @@ function Steps({ title, kind, value, prefer, askDetail, onChange, onClose }: Spo
   const [typed, setTyped] = useState('');
   const [spot, setSpot] = useState(value ?? null);
   const ownPin = spot && !spot.placeId && !spot.locationId ? spot : null;
+  const backToList = () => setStep('list');
 
   function finish(chosen: ChosenSpot) {
     void remember(chosen);
@@ -54,6 +55,7 @@ function Steps({ title, kind, value, prefer, askDetail, onChange, onClose }: Spo
       title={title}
       subtitle={step === 'pin' ? t('pin.hint') : undefined}
       onClose={onClose}
+      onBack={step === 'list' ? undefined : backToList}
     >
       {step === 'list' && (
         <SpotList
@@ -70,11 +72,11 @@ function Steps({ title, kind, value, prefer, askDetail, onChange, onClose }: Spo
           kind={kind}
           startName={typed.trim() || (ownPin?.name ?? '')}
           startPoint={typed.trim() ? null : ownPin}
-          onBack={() => setStep('list')}
+          onBack={backToList}
           onDone={choose}
         />
       )}
-      {step === 'detail' && spot && <DetailStep spot={spot} onBack={() => setStep('list')} onDone={finish} />}
+      {step === 'detail' && spot && <DetailStep spot={spot} onBack={backToList} onDone={finish} />}
     </Sheet>
   );
 }

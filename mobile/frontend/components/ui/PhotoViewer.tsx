@@ -1,13 +1,14 @@
 import { Image, type ImageSource } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, space } from '@/constants/theme';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
+import { Zoomable } from './Zoomable';
 
 interface ViewerProps {
   source: ImageSource | null | undefined;
@@ -33,7 +34,7 @@ function Viewer({ source, label, onClose }: ViewerProps) {
           </Text>
           <IconButton icon="x" variant="header" label={t('close')} onPress={onClose} />
         </Row>
-        <ScrollView maximumZoomScale={4} contentContainerStyle={styles.stage}>
+        <Zoomable>
           {failed || !source ? (
             <Text color="white" align="center">
               {t('photo.unavailable')}
@@ -49,7 +50,7 @@ function Viewer({ source, label, onClose }: ViewerProps) {
               style={styles.fill}
             />
           )}
-        </ScrollView>
+        </Zoomable>
       </View>
     </Overlay>
   );
@@ -58,6 +59,5 @@ function Viewer({ source, label, onClose }: ViewerProps) {
 const useStyles = makeStyles(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.black },
   bar: { padding: space.sm, paddingLeft: space.lg },
-  stage: { flexGrow: 1, justifyContent: 'center' },
   fill: { flex: 1 },
 }));

@@ -15,6 +15,8 @@ interface PanelProps extends BodyProps {
   title: string;
   subtitle?: string;
   onClose(): void;
+  /** What Android's back does in place of closing, in a sheet with steps. */
+  onBack?: () => void;
   /** As tall as the screen. A sheet that doesn't scroll always is. */
   full?: boolean;
 }
@@ -23,7 +25,7 @@ export function Sheet({ visible, ...panel }: PanelProps & { visible: boolean }) 
   return visible ? <Panel {...panel} /> : null;
 }
 
-function Panel({ title, subtitle, onClose, full, ...body }: PanelProps) {
+function Panel({ title, subtitle, onClose, onBack, full, ...body }: PanelProps) {
   const { t } = useTranslation('kit');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -42,7 +44,7 @@ function Panel({ title, subtitle, onClose, full, ...body }: PanelProps) {
   }, [translateY]);
 
   return (
-    <Overlay label={title} onClose={onClose}>
+    <Overlay label={title} onClose={onBack ?? onClose}>
       <View
         style={styles.scrim}
         onStartShouldSetResponder={() => true}

@@ -1,7 +1,7 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { use, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDialog } from '@/context/DialogContext';
+import { useDialog, useIsModalOpen } from '@/context/DialogContext';
 import { useStored } from '@/hooks/useStored';
 import { openNotification } from '@/navigation/actions';
 import { haptics } from '@/services/haptics';
@@ -12,6 +12,7 @@ export function RefusalAlerts() {
   const { t } = useTranslation('courier');
   const navigation = use(NavigationContainerRefContext);
   const dialog = useDialog();
+  const modalOpen = useIsModalOpen();
   const [moves] = useStored(MOVES);
   const told = useRef(new Set<string>());
 
@@ -30,12 +31,13 @@ export function RefusalAlerts() {
   });
 
   useEffect(() => {
+    if (modalOpen) return;
     for (const move of moves ?? []) {
       if (!move.refusal || told.current.has(move.key)) continue;
       told.current.add(move.key);
       void tell(move);
     }
-  }, [moves]);
+  }, [moves, modalOpen]);
 
   return null;
 }

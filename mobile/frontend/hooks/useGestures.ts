@@ -1,12 +1,12 @@
 import { useRef } from 'react';
 import type { GestureResponderEvent, ViewProps } from 'react-native';
-import { gapBetween, type Spot } from './camera';
+import { gapBetween, type Spot } from '@/components/map/camera';
 
 /** A finger that travels less than this has tapped. */
 const TAP_SLOP = 8;
 
-interface MapGestures {
-  onTap(spot: Spot): void;
+interface Gestures {
+  onTap?(spot: Spot): void;
   onDrag(by: Spot): void;
   onPinch(factor: number): void;
 }
@@ -14,7 +14,7 @@ interface MapGestures {
 const fingersOf = ({ nativeEvent }: GestureResponderEvent): Spot[] =>
   nativeEvent.touches.map(({ pageX, pageY }) => ({ x: pageX, y: pageY }));
 
-export function useMapGestures({ onTap, onDrag, onPinch }: MapGestures): ViewProps {
+export function useGestures({ onTap, onDrag, onPinch }: Gestures): ViewProps {
   const touch = useRef<{ fingers: Spot[]; moved: boolean }>({ fingers: [], moved: false });
   return {
     onStartShouldSetResponder: () => true,
@@ -36,7 +36,7 @@ export function useMapGestures({ onTap, onDrag, onPinch }: MapGestures): ViewPro
       else if (!second && !wasSecond) onDrag({ x: first.x - wasFirst.x, y: first.y - wasFirst.y });
     },
     onResponderRelease({ nativeEvent }) {
-      if (!touch.current.moved) onTap({ x: nativeEvent.locationX, y: nativeEvent.locationY });
+      if (!touch.current.moved) onTap?.({ x: nativeEvent.locationX, y: nativeEvent.locationY });
     },
   };
 }
