@@ -21,6 +21,11 @@ jest.mock('expo-crypto', () => {
   };
 });
 
+// Node and Chromium have these, and a phone's Hermes does not.
+Reflect.deleteProperty(Array.prototype, 'toSorted');
+for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter'])
+  Reflect.deleteProperty(Intl, name);
+
 beforeEach(async () => {
   jest.clearAllTimers();
   onlineManager.setOnline(true);

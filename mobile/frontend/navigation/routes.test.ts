@@ -6,9 +6,6 @@ import { createFakeDevice, createFakeServer, happen, launch, orderRequest } from
 import { layOut, nativeFaults } from '../../../test/app/nativeRules';
 import { screensOf } from './routes';
 
-// Hermes lacks it, so i18next counts by a rule of its own on a phone.
-delete Intl.PluralRules;
-
 let complaints;
 beforeEach(() => void (complaints = jest.spyOn(console, 'error')));
 afterEach(() => complaints.mockRestore());
