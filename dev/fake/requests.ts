@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 const METERS_PER_DEGREE = 111_195;
 
-/** A request that checks out as it is, for a trip this far north from the campus's centre. */
+/** A request that checks out as it is, for a trip this far north from the campus's center. */
 export function orderRequest(
   campus: DeliveryArea,
   { meters = 800, ...fields }: Partial<Args<'createOrder'>> & { meters?: number } = {},

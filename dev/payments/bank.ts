@@ -76,9 +76,9 @@ export class Bank {
       if (request.currency.toUpperCase() !== 'USD') return failed('Only US dollars are supported.');
       // A release may overtake an authorization that was held up on its way.
       if (this.releasedKeys.has(key)) return voided;
-      if (method.behaviour === 'declined') return cardDeclined;
-      if (method.behaviour === 'payouts_fail') return payoutRefused;
-      return method.behaviour === 'needs_confirmation' ? { status: 'action_required' } : succeeded;
+      if (method.behavior === 'declined') return cardDeclined;
+      if (method.behavior === 'payouts_fail') return payoutRefused;
+      return method.behavior === 'needs_confirmation' ? { status: 'action_required' } : succeeded;
     }
 
     const hold = this.ledger.hold(request.hold);
@@ -90,7 +90,7 @@ export class Bank {
     }
     if (!hold.open) return failed('The hold was already captured or released.');
     if (request.amountCents > hold.amountCents) return failed('That is more than was held.');
-    return readToken(hold.method)?.behaviour === 'capture_fails' ? cardDeclined : succeeded;
+    return readToken(hold.method)?.behavior === 'capture_fails' ? cardDeclined : succeeded;
   }
 
   private conclude(key: string, waiting: Result['status'][], result: Result) {

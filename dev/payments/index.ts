@@ -8,7 +8,7 @@ import { pageRoutes, type Setups } from './pages';
 
 export type { Fault } from './faults';
 export type { Totals } from './ledger';
-export type { Behaviour } from './methods';
+export type { Behavior } from './methods';
 export type Sandbox = Awaited<ReturnType<typeof startSandbox>>;
 
 interface Options extends Address {

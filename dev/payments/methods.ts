@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { MethodKind } from '../../mobile/backend/src/gateways/payment.gateway';
 
-export type Behaviour = 'works' | 'declined' | 'needs_confirmation' | 'capture_fails' | 'payouts_fail';
+export type Behavior = 'works' | 'declined' | 'needs_confirmation' | 'capture_fails' | 'payouts_fail';
 
 interface TestMethod {
-  behaviour: Behaviour;
+  behavior: Behavior;
   brand: string;
   last4: string;
   effect: string;
@@ -14,33 +14,33 @@ export const CARD_EXPIRY = '08/34';
 
 export const testMethods: Record<MethodKind, TestMethod[]> = {
   card: [
-    { behaviour: 'works', brand: 'Visa', last4: '4242', effect: 'always works' },
-    { behaviour: 'declined', brand: 'Visa', last4: '0002', effect: 'is declined' },
-    { behaviour: 'needs_confirmation', brand: 'Mastercard', last4: '3155', effect: 'needs confirming' },
-    { behaviour: 'capture_fails', brand: 'Visa', last4: '0341', effect: 'holds, then fails to pay' },
+    { behavior: 'works', brand: 'Visa', last4: '4242', effect: 'always works' },
+    { behavior: 'declined', brand: 'Visa', last4: '0002', effect: 'is declined' },
+    { behavior: 'needs_confirmation', brand: 'Mastercard', last4: '3155', effect: 'needs confirming' },
+    { behavior: 'capture_fails', brand: 'Visa', last4: '0341', effect: 'holds, then fails to pay' },
   ],
   payout_account: [
-    { behaviour: 'works', brand: 'Sandbox Bank', last4: '6789', effect: 'always works' },
-    { behaviour: 'payouts_fail', brand: 'Sandbox Bank', last4: '1113', effect: 'payouts fail' },
+    { behavior: 'works', brand: 'Sandbox Bank', last4: '6789', effect: 'always works' },
+    { behavior: 'payouts_fail', brand: 'Sandbox Bank', last4: '1113', effect: 'payouts fail' },
   ],
 };
 
-export const findTestMethod = (kind: MethodKind, behaviour: unknown) =>
-  testMethods[kind].find((method) => method.behaviour === behaviour);
+export const findTestMethod = (kind: MethodKind, behavior: unknown) =>
+  testMethods[kind].find((method) => method.behavior === behavior);
 
 /** A token describes itself, so a database's saved cards work with any sandbox. */
-export function issueToken(wanted: { kind: MethodKind; customer: string; behaviour?: Behaviour }): string {
-  const { kind, customer, behaviour = 'works' } = wanted;
-  if (!findTestMethod(kind, behaviour)) throw new Error(`No test ${kind} has the behaviour "${behaviour}"`);
-  return ['tok', kind, behaviour, randomUUID(), customer].join('.');
+export function issueToken(wanted: { kind: MethodKind; customer: string; behavior?: Behavior }): string {
+  const { kind, customer, behavior = 'works' } = wanted;
+  if (!findTestMethod(kind, behavior)) throw new Error(`No test ${kind} has the behavior "${behavior}"`);
+  return ['tok', kind, behavior, randomUUID(), customer].join('.');
 }
 
 export function readToken(token: string) {
-  const [, kind, behaviour, , ...customer] = token.split('.');
+  const [, kind, behavior, , ...customer] = token.split('.');
   if (kind !== 'card' && kind !== 'payout_account') return undefined;
-  const method = findTestMethod(kind, behaviour);
+  const method = findTestMethod(kind, behavior);
   if (!method || customer.length === 0) return undefined;
   const { brand, last4 } = method;
   const expires = kind === 'card' ? CARD_EXPIRY : null;
-  return { behaviour, details: { kind, customer: customer.join('.'), brand, last4, expires } };
+  return { behavior, details: { kind, customer: customer.join('.'), brand, last4, expires } };
 }

@@ -29,8 +29,8 @@ const forms = {
 function setupPage(kind: MethodKind) {
   const { title, choice, fixed, submit } = forms[kind];
   const options = testMethods[kind].map(
-    ({ behaviour, brand, last4, effect }) =>
-      html`<option value="${behaviour}">${brand} ${last4}: ${effect}</option>`,
+    ({ behavior, brand, last4, effect }) =>
+      html`<option value="${behavior}">${brand} ${last4}: ${effect}</option>`,
   );
   const fields = Object.entries(fixed).map(
     ([label, value]) => html`<label>${label}<input value="${value}" readonly /></label>`,
@@ -39,8 +39,8 @@ function setupPage(kind: MethodKind) {
     SERVICE,
     title,
     html`<form method="post">
-      <label for="behaviour">${choice}</label>
-      <select id="behaviour" name="behaviour">
+      <label for="behavior">${choice}</label>
+      <select id="behavior" name="behavior">
         ${options}
       </select>
       ${fields}
@@ -105,11 +105,11 @@ export function pageRoutes(bank: Bank, setups: Setups) {
     })
     .post((request, response) => {
       const setup = setups.get(request.params.id);
-      const method = setup && findTestMethod(setup.kind, request.body?.behaviour);
+      const method = setup && findTestMethod(setup.kind, request.body?.behavior);
       if (!setup || !method) return expired(response);
       setups.delete(request.params.id);
       const back = new URL(setup.returnUrl);
-      back.searchParams.set('token', issueToken({ ...setup, behaviour: method.behaviour }));
+      back.searchParams.set('token', issueToken({ ...setup, behavior: method.behavior }));
       response.redirect(303, back.href);
     });
 

@@ -15,7 +15,7 @@ export const demoCampus = {
   active: true,
 };
 
-/** Offsets from the centre are in thousandths of a degree, each about 100 m. */
+/** Offsets from the center are in thousandths of a degree, each about 100 m. */
 const at = (kind: PlaceKind, north: number, east: number) => ({
   kind,
   lat: demoCampus.centerLat + north / 1000,

@@ -29,7 +29,7 @@ export async function openNextStop(page: Page) {
 }
 
 interface Step {
-  /** A CSS colour. */
+  /** A CSS color. */
   photo?: string;
   code?: string;
 }

@@ -42,7 +42,7 @@ interface Request {
   to?: string;
   description?: string;
   estimate?: string;
-  /** A CSS colour. */
+  /** A CSS color. */
   photo?: string;
 }
 

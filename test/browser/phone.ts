@@ -25,7 +25,7 @@ export async function restart(page: Page) {
   await page.reload();
 }
 
-/** Taps what asks for a photo, and picks a JPEG of one CSS colour from the library. */
+/** Taps what asks for a photo, and picks a JPEG of one CSS color from the library. */
 export async function attachPhoto(trigger: Locator, color = 'steelblue') {
   const page = trigger.page();
   await trigger.click();

@@ -1,12 +1,12 @@
 import { expect, type Page } from '@playwright/test';
-import type { Behaviour } from '../../dev/payments';
+import type { Behavior } from '../../dev/payments';
 
 const frameOf = (page: Page) => page.locator('iframe[title="Payment provider"]');
 
 /** Finishes the card or payout-account page that the app has opened. */
-export async function saveOnProviderPage(page: Page, behaviour: Behaviour = 'works') {
+export async function saveOnProviderPage(page: Page, behavior: Behavior = 'works') {
   const provider = frameOf(page).contentFrame();
-  await provider.getByRole('combobox').selectOption(behaviour);
+  await provider.getByRole('combobox').selectOption(behavior);
   await provider.getByRole('button', { name: /^Save/ }).click();
   await expect(frameOf(page)).toBeHidden();
 }

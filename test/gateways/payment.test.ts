@@ -12,11 +12,11 @@ const succeeded = { status: 'succeeded' };
 const unknown = { status: 'unknown' };
 const failed = { status: 'failed', reason: expect.any(String) };
 
-async function provider({ ledgerFile = undefined, behaviour = 'works' } = {}) {
+async function provider({ ledgerFile = undefined, behavior = 'works' } = {}) {
   const sandbox = await startSandbox({ key, ledgerFile });
   if (!ledgerFile) onTestFinished(sandbox.close);
   const gateway = createHttpPaymentGateway({ url: sandbox.url, key });
-  const method = sandbox.issueToken({ kind: 'card', customer: 'ana', behaviour });
+  const method = sandbox.issueToken({ kind: 'card', customer: 'ana', behavior });
   const charge = (amountCents, reference = 'order') => ({
     kind: 'authorize',
     customer: 'ana',
@@ -40,7 +40,7 @@ describe('setting up a method', () => {
     const { gateway } = await provider();
     const { url } = await gateway.startSetup({ kind, customer: 'ana', returnUrl: 'quadhop://back?from=a' });
     const submit = () =>
-      fetch(url, { method: 'POST', body: new URLSearchParams({ behaviour: 'works' }), redirect: 'manual' });
+      fetch(url, { method: 'POST', body: new URLSearchParams({ behavior: 'works' }), redirect: 'manual' });
 
     const back = (await submit()).headers.get('location');
 
@@ -106,7 +106,7 @@ describe('a hold', () => {
     ['approve', succeeded, 500],
     ['refuse', failed, 0],
   ])('that needs confirming follows the answer "%s"', async (answer, outcome, held) => {
-    const { sandbox, gateway, charge, totals } = await provider({ behaviour: 'needs_confirmation' });
+    const { sandbox, gateway, charge, totals } = await provider({ behavior: 'needs_confirmation' });
     const { actionUrl } = await gateway.perform('order/1 hold', charge(500));
     expect(totals().held).toBe(0);
 
@@ -122,8 +122,8 @@ describe('a hold', () => {
     ['is pending', 'works', 'late'],
     ['has not arrived yet', 'works', 'drop_before'],
     ['failed', 'declined', undefined],
-  ])('that %s is voided by a release', async (_, behaviour, fault) => {
-    const { sandbox, gateway, charge, totals } = await provider({ behaviour });
+  ])('that %s is voided by a release', async (_, behavior, fault) => {
+    const { sandbox, gateway, charge, totals } = await provider({ behavior });
     if (fault) sandbox.faults.next('authorize', fault);
     const { actionUrl } = await gateway.perform('hold', charge(500));
 

@@ -134,7 +134,7 @@ export const PERMISSIONS = {
   startPaymentSetup: own({ kind: 'card', returnUrl: 'quadhop://payment-return' }),
   savePaymentMethod: own(({ server, orderer }) => ({
     kind: 'card',
-    token: server.sandbox.issueToken({ kind: 'card', customer: orderer.id, behaviour: 'declined' }),
+    token: server.sandbox.issueToken({ kind: 'card', customer: orderer.id, behavior: 'declined' }),
   })),
   removeCard: own(alone()),
   payDebt: only(['orderer'], async ({ orderer, order }) => ({

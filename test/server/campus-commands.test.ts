@@ -49,7 +49,7 @@ test('an import updates a college, but never one that the operator has edited', 
     );
   await admin('campuses', 'import', rows(1));
   await expect(open('Cedar College')).rejects.toThrow('2 campuses share');
-  expect(await open('cedar college, OH')).toContain('E-mail domains: cedar.edu');
+  expect(await open('cedar college, OH')).toContain('Email domains: cedar.edu');
   await admin(
     'campuses',
     'edit',
@@ -96,7 +96,7 @@ test('the federal directory takes its domains from the list, or only suggests on
   expect(await admin('campuses', 'import', federal)).toContain('0 added, 0 changed');
   await expect(open('Fir Institute')).rejects.toThrow('Confirm it with --domains fir.edu');
   expect(await open('Fir Institute', '--domains', 'students.fir.edu')).toContain(
-    'E-mail domains: students.fir.edu',
+    'Email domains: students.fir.edu',
   );
 });
 

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { ATTESTATION, canonicalEmail, TERMS_VERSION, type Point } from '@quadhop/contract';
 import type { CreationAttributes } from 'sequelize';
-import type { Behaviour } from '../../dev/payments';
+import type { Behavior } from '../../dev/payments';
 import { Campus, Place, User } from '../../mobile/backend/src/models';
 import { startSession } from '../../mobile/backend/src/services/accounts/sessions';
 import { apiClient, listen } from './client';
@@ -13,7 +13,7 @@ const unique = () => randomBytes(4).toString('hex');
 
 export const CENTER = { lat: 40, lng: -75 };
 
-/** A point this many metres north of the campus's centre. */
+/** A point this many meters north of the campus's center. */
 export const north = (meters: number): Point => ({ lat: CENTER.lat + meters / 111_195.08, lng: CENTER.lng });
 
 /** An open campus in New York's time zone. From `dining`, `dorm` is a 400¢ trip and `lab` a 500¢ one. */
@@ -46,8 +46,8 @@ export type TestCampus = Awaited<ReturnType<typeof makeCampus>>;
 
 type PersonFields = Partial<Omit<CreationAttributes<User>, 'card' | 'payoutAccount'>> & {
   /** How the sandbox treats it, or null for none. */
-  card?: Behaviour | null;
-  payoutAccount?: Behaviour | null;
+  card?: Behavior | null;
+  payoutAccount?: Behavior | null;
 };
 
 /** A signed-in student with a working card. */
@@ -68,10 +68,10 @@ export async function makeUser(
   });
   const token = await startSession(user.id);
   const call = apiClient(server.url, token);
-  const use = (kind: 'card' | 'payout_account') => (behaviour: Behaviour) =>
+  const use = (kind: 'card' | 'payout_account') => (behavior: Behavior) =>
     call('savePaymentMethod', {
       kind,
-      token: server.sandbox.issueToken({ kind, customer: user.id, behaviour }),
+      token: server.sandbox.issueToken({ kind, customer: user.id, behavior }),
     });
   const person = {
     id: user.id,

@@ -1,5 +1,5 @@
 import type { Custody, CustodyStage, CustodyStep } from './custody';
-import type { Party } from './handoff';
+import { type OrdererPart, type Party } from './handoff';
 import type { Instant } from './time';
 
 /**
@@ -64,7 +64,7 @@ const BLANKS = { courier: '', sender: '', recipient: '', time: '' };
 interface Voice {
   names: Record<Party, string> & { courier?: string };
   /** The end who is reading, if either is. */
-  reader: Party | 'neither' | null;
+  reader: OrdererPart | null;
   fill(phrase: Phrase, values: typeof BLANKS): string;
   clock(instant: Instant): string;
 }

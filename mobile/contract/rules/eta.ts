@@ -1,6 +1,6 @@
 import { MINUTE, WINDOWS } from './limits';
 import { isHeld, type OrderStatus } from './status';
-import { toMillis, type Instant } from './time';
+import { formatSpan, toMillis, type Instant } from './time';
 
 const WALKING_METERS_PER_MINUTE = 80;
 /** Couriers are not tracked, so their walk to the pickup is assumed. */
@@ -30,3 +30,5 @@ export function estimateTimes(trip: Trip, now: Instant): { pickupAt: Date; dropo
 
 export const isTooFarAhead = (readyAt: Instant, now: Instant): boolean =>
   toMillis(readyAt) - toMillis(now) > WINDOWS.readyAhead;
+
+export const READY_TOO_FAR = `Choose a ready time within the next ${formatSpan(WINDOWS.readyAhead)}`;

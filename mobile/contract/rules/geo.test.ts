@@ -25,7 +25,7 @@ test('a walk in any direction, anywhere, measures its own length both ways', () 
   );
 });
 
-test('the boundary is inside, and a trip with either end a metre beyond it has no price', () => {
+test('the boundary is inside, and a trip with either end a meter beyond it has no price', () => {
   fc.assert(
     fc.property(points, bearings, fc.integer({ min: 100, max: 10_000 }), (center, bearing, radius) => {
       const area = { centerLat: center.lat, centerLng: center.lng, radiusKm: radius / 1000 };

@@ -12,7 +12,7 @@ export interface DeliveryArea {
 const EARTH_RADIUS_METERS = 6_371_008.8;
 const radians = (degrees: number) => (degrees * Math.PI) / 180;
 
-/** Great-circle distance, rounded to whole metres. */
+/** Great-circle distance, rounded to whole meters. */
 export function distanceMeters(a: Point, b: Point): number {
   const haversine =
     Math.sin(radians(b.lat - a.lat) / 2) ** 2 +

@@ -5,11 +5,14 @@ import { after, type Instant } from './time';
 export const PARTIES = ['sender', 'recipient'] as const;
 export type Party = (typeof PARTIES)[number];
 
+/** Which end the orderer is. */
+export const ORDERER_PARTS = [...PARTIES, 'neither'] as const;
+export type OrdererPart = (typeof ORDERER_PARTS)[number];
+
 export const ITEM_SIZES = ['pocket', 'backpack', 'two_hands'] as const;
 export type ItemSize = (typeof ITEM_SIZES)[number];
 
 export const NO_CODE_REASONS = ['no_link', 'no_phone', 'code_refused', 'someone_else'] as const;
-export type NoCodeReason = (typeof NO_CODE_REASONS)[number];
 
 export const HANDOFF_CODE = new RegExp(`^\\d{${LIMITS.handoffCodeDigits}}$`);
 

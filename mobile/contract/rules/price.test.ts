@@ -17,7 +17,7 @@ test.each([
   expect(feeForDistance(meters)).toBe(cents);
 });
 
-test('the fee is 300¢ and 100¢ for each kilometre post passed, the start included, up to 800¢', () => {
+test('the fee is 300¢ and 100¢ for each kilometer post passed, the start included, up to 800¢', () => {
   fc.assert(
     fc.property(fc.nat(7000), (meters) => {
       const passed = [0, 1000, 2000, 3000, 4000].filter((post) => meters > post);

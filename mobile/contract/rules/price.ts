@@ -4,14 +4,20 @@ const BASE_FEE_CENTS = 300;
 const FEE_CENTS_PER_KM = 100;
 const MAX_FEE_CENTS = 800;
 
+export const COURIER_SHARE_PERCENT = 80;
+/** Held on top of an item estimate. */
+export const ITEM_MARGIN_PERCENT = 20;
+
 export const feeForDistance = (meters: number): number =>
   Math.min(MAX_FEE_CENTS, BASE_FEE_CENTS + FEE_CENTS_PER_KM * Math.ceil(Math.round(meters) / 1000));
 
-export const courierShare = (feeCents: number): number => Math.floor((feeCents * 4) / 5);
+export const courierShare = (feeCents: number): number =>
+  Math.floor((feeCents * COURIER_SHARE_PERCENT) / 100);
 
 export const cancelCharge = (feeCents: number): number => Math.floor(feeCents / 2);
 
-export const itemHold = (estimateCents: number): number => Math.floor((estimateCents * 6) / 5);
+export const itemHold = (estimateCents: number): number =>
+  Math.floor((estimateCents * (100 + ITEM_MARGIN_PERCENT)) / 100);
 
 export const totalHold = (order: {
   itemCostEstimateCents: number;

@@ -11,7 +11,7 @@ export const NotificationSettings = z.object({
   chat: z.boolean(),
   newJobs: z.boolean(),
   payouts: z.boolean(),
-  /** Whether what is switched on above may also come by e-mail. */
+  /** Whether what is switched on above may also come by email. */
   email: z.boolean(),
 });
 export type NotificationSettings = z.infer<typeof NotificationSettings>;

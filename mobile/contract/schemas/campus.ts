@@ -9,7 +9,7 @@ export const College = z.object({
   aliases: z.array(z.string()),
   city: z.string(),
   state: z.string(),
-  /** The main e-mail domain first. */
+  /** The main email domain first. */
   domains: z.array(z.string()),
   /** Enrolment class, 1 (small) to 5 (large); 0 if unknown. */
   size: z.int(),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ITEM_SIZES, NO_CODE_REASONS, PARTIES } from '../rules/handoff';
+import { ITEM_SIZES, NO_CODE_REASONS, ORDERER_PARTS, PARTIES } from '../rules/handoff';
 import { COST_ANSWERS } from '../rules/settlement';
 import { GIVE_BACK_REASONS, IF_ABSENT, ORDER_STATUSES, ORDER_TYPES, OUTCOMES } from '../rules/status';
 import { field } from './fields';
@@ -128,7 +128,7 @@ export type OrderCore = z.infer<typeof OrderCore>;
 
 export const OrderSummary = OrderCore.extend({
   courier: Person.nullable(),
-  ordererIs: z.enum([...PARTIES, 'neither']).nullable(),
+  ordererIs: z.enum(ORDERER_PARTS).nullable(),
   /** Set while a given-back order is hidden from couriers, until the orderer confirms it. */
   pausedFor: z.enum(GIVE_BACK_REASONS).nullable(),
   holdCents: z.int(),

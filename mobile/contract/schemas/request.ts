@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { HANDOFF_CODE, ITEM_SIZES, NO_CODE_REASONS, PARTIES } from '../rules/handoff';
+import { HANDOFF_CODE, ITEM_SIZES, NO_CODE_REASONS, ORDERER_PARTS, PARTIES } from '../rules/handoff';
 import { LIMITS } from '../rules/limits';
 import { hasItemCost, IF_ABSENT, ORDER_TYPES, OUTCOMES } from '../rules/status';
 import { field } from './fields';
@@ -47,7 +47,7 @@ export const OrderRequest = z
     holdCents: z.int(),
 
     // Person to person. The orderer's own name and phone fill whichever end they are.
-    ordererIs: z.enum([...PARTIES, 'neither']).default('sender'),
+    ordererIs: z.enum(ORDERER_PARTS).default('sender'),
     senderName: field.name.nullish(),
     senderPhone: field.phone.nullish(),
     recipientName: field.name.nullish(),

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '@/context/DeviceContext';
 import { useDialog } from '@/context/DialogContext';
-import { pickJpeg, toJpeg, type PhotoSource } from '@/services/pickJpeg';
+import { pickJpeg, toJpeg, type PhotoOrigin } from '@/services/pickJpeg';
 import { takeStrandedPhoto } from '@/services/strandedPhoto';
 
 /** `pick` gives the key of a kept JPEG, or null after a change of mind or a problem that it has explained. */
@@ -13,7 +13,7 @@ export function usePhotoPicker() {
   const [busy, setBusy] = useState(false);
 
   const askForSource = (stranded?: string) =>
-    dialog.choose<PhotoSource | { uri: string }>({
+    dialog.choose<PhotoOrigin | { uri: string }>({
       title: t('photo.add'),
       icon: 'camera',
       options: [
@@ -23,7 +23,7 @@ export function usePhotoPicker() {
       ],
     });
 
-  async function explainDenial(source: PhotoSource) {
+  async function explainDenial(source: PhotoOrigin) {
     const wanted = await dialog.confirm({
       title: t(`permission.${source}`),
       message: t(`permission.${source}Hint`),

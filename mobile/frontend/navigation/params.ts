@@ -4,7 +4,6 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { AccountParams } from './routes/account';
 import type { CampusParams } from './routes/campus';
 import type { CourierParams, CourierTabParams } from './routes/courier';
-import type { HandoffParams } from './routes/handoff';
 import type { OrderParams } from './routes/order';
 
 export type TabParams = {
@@ -18,7 +17,6 @@ export type TabParams = {
 export type RootParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & AccountParams &
   CampusParams &
   CourierParams &
-  HandoffParams &
   OrderParams;
 
 export type ScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<RootParams, Name>;

@@ -82,16 +82,16 @@ test('every type of request opens, and so do its sheets', async () => {
 test.each([
   ['orderer', 'OrderDetail'],
   ['courier', 'Job'],
-])('the %s’s tabs open, and %s at each step of a purchase and of a favour', async (role, route) => {
+])('the %s’s tabs open, and %s at each step of a purchase and of a favor', async (role, route) => {
   const { server, order, ...people } = prepare();
-  const favour = { type: 'person_to_person', recipientName: 'Alex Kim', recipientPhone: '2025550144' };
+  const favor = { type: 'person_to_person', recipientName: 'Alex Kim', recipientPhone: '2025550144' };
   const moves = ['acceptJob', 'pickUp', 'deliver'];
   const ids = [
     await order({ itemCostEstimateCents: 1000 }, ...moves),
-    await order(favour, ...moves),
+    await order(favor, ...moves),
     await order({ itemCostEstimateCents: 1000 }, ...moves.slice(0, 2)),
     await order({ itemCostEstimateCents: 1000 }, 'acceptJob'),
-    await order(favour, 'acceptJob'),
+    await order(favor, 'acceptJob'),
   ];
   await order({});
   await people.courier.call('sendMessage', { id: ids.at(-1), key: randomUUID(), body: 'On my way 🚲' });

@@ -5,7 +5,7 @@ import * as ImagePicker from 'expo-image-picker';
 const LONGEST_SIDE = 1600;
 const QUALITY = 0.75;
 
-export type PhotoSource = 'camera' | 'library';
+export type PhotoOrigin = 'camera' | 'library';
 
 type PickResult = { status: 'picked'; uri: string } | { status: 'cancelled' | 'denied' };
 
@@ -22,11 +22,11 @@ export async function toJpeg(uri: string): Promise<string> {
   return saved.uri;
 }
 
-const isRefusal = (error: unknown) =>
+const isDenial = (error: unknown) =>
   error instanceof Error && 'code' in error && /PERMISSION/.test(String(error.code));
 
 /** The system's library picker hands over one photo without a permission, so only the camera's is asked for. */
-export async function pickJpeg(source: PhotoSource): Promise<PickResult> {
+export async function pickJpeg(source: PhotoOrigin): Promise<PickResult> {
   if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted)
     return { status: 'denied' };
   const launch = source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
@@ -34,7 +34,7 @@ export async function pickJpeg(source: PhotoSource): Promise<PickResult> {
     const asset = (await launch({ mediaTypes: 'images' })).assets?.[0];
     return asset ? { status: 'picked', uri: await toJpeg(asset.uri) } : { status: 'cancelled' };
   } catch (error) {
-    if (isRefusal(error)) return { status: 'denied' };
+    if (isDenial(error)) return { status: 'denied' };
     throw error;
   }
 }

@@ -5,7 +5,7 @@ export interface MapPin extends Point {
   label: string;
 }
 
-/** The ground that a map shows: its middle, and the metres that one screen point covers. */
+/** The ground that a map shows: its middle, and the meters that one screen point covers. */
 export interface MapCamera {
   center: Point;
   metersPerPoint: number;

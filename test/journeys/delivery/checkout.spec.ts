@@ -28,8 +28,8 @@ import {
 
 const activeOrders = async (orderer) => (await orderer.call('listOrders', { scope: 'active' })).items;
 
-async function atCheckout({ server, open }, behaviour, request?) {
-  const orderer = await makeUser(server, await makeCampus(), { card: behaviour });
+async function atCheckout({ server, open }, behavior, request?) {
+  const orderer = await makeUser(server, await makeCampus(), { card: behavior });
   const page = await open(orderer);
   await fillRequest(page, request);
   await goToCheckout(page);

@@ -89,7 +89,7 @@ const NO_LOCATION = {
 };
 
 for (const [how, { message, phone }] of Object.entries(NO_LOCATION)) {
-  test(`when location is ${how}, the pin is at the campus centre`, async ({ server, open }) => {
+  test(`when location is ${how}, the pin is at the campus center`, async ({ server, open }) => {
     const { orderer } = await makePair(server);
     const page = await open(orderer, { permissions: ['geolocation'] });
     await page.evaluate(phone);

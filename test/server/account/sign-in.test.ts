@@ -169,7 +169,7 @@ test('replies, limits and hashing work are the same with and without an account'
 
 describe('a password', () => {
   test('has ten wrong tries an hour on its own account, and a reset lets its owner back in', async () => {
-    const [maya, neighbour] = [
+    const [maya, neighbor] = [
       await signUp(server, newAddress(), PASSWORD),
       await signUp(server, newAddress(), PASSWORD),
     ];
@@ -178,7 +178,7 @@ describe('a password', () => {
       ...Array(10).fill('wrong_credentials'),
     ]);
     expect(await signIn(maya.email, PASSWORD)).toBe('rate_limited');
-    expect(await signIn(neighbour.email, PASSWORD)).toBe('ok');
+    expect(await signIn(neighbor.email, PASSWORD)).toBe('ok');
 
     await verify(maya.email, await askForCode(server, maya.email), { password: 'a brand new one' });
     expect(await signIn(maya.email, 'a brand new one')).toBe('ok');

@@ -68,7 +68,7 @@ test('the next courier does not read what was said to the last', async () => {
   expect(await bodies(next, order)).toEqual([]);
 });
 
-test('each run of unread messages brings one e-mail, and a message read in time none', async () => {
+test('each run of unread messages brings one email, and a message read in time none', async () => {
   const { orderer, courier, order } = await chatting();
   const read = () => orderer.call('readMessages', { id: order.id });
   await sendMessage(courier, order, 'In the queue');

@@ -22,7 +22,7 @@ test('mail waits while the mail server refuses it, holds nothing up, and then go
   expect(mailSubjects(server, orderer)).toEqual(['Your items cost $9.00']);
 });
 
-test('with e-mail off, news stays in the app, except that of a debt', async () => {
+test('with email off, news stays in the app, except that of a debt', async () => {
   const { orderer, courier } = await makePair(server);
   await orderer.call('updateMe', { notificationSettings: { email: false } });
   await orderer.useCard('capture_fails');

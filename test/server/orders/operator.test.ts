@@ -116,7 +116,7 @@ test('an order is shown with its history, chat, payments and photos, and the loo
   expect(await actionsOn(order)).toMatchObject([{ action: 'orders show' }]);
 });
 
-test('people’s text cannot colour the terminal, reverse a line or pass for a line of ours', async () => {
+test('people’s text cannot color the terminal, reverse a line or pass for a line of ours', async () => {
   const { orderer, courier } = await makePair(server);
   const text = 'Soup \u202e\rplease\nCourier: Someone Else';
   const order = await orderAt('accepted', orderer, courier, { description: text });

@@ -14,7 +14,7 @@ async function asServed(orderer, id) {
   return orderer.call('getPhoto', { id });
 }
 
-async function colourAt(bytes, left = 0, top = 0) {
+async function colorAt(bytes, left = 0, top = 0) {
   const [red, , blue] = await sharp(bytes).extract({ left, top, width: 1, height: 1 }).raw().toBuffer();
   return red > blue ? 'red' : 'blue';
 }
@@ -52,7 +52,7 @@ test('a photo with orientation 6 and GPS is served upright, with no metadata', a
 
   const { width, height, exif, orientation } = await sharp(served).metadata();
   expect({ width, height, exif, orientation }).toEqual({ width: 64, height: 128 });
-  expect([await colourAt(served, 32, 8), await colourAt(served, 32, 120)]).toEqual(['red', 'blue']);
+  expect([await colorAt(served, 32, 8), await colorAt(served, 32, 120)]).toEqual(['red', 'blue']);
   expect(served.includes('WGS-84')).toBe(false);
 });
 
@@ -61,17 +61,17 @@ test('an upload cannot replace a photo, whether one’s own or someone else’s'
   const id = await uploadPhoto(orderer, await jpeg('red'));
   await uploadPhoto(orderer, await jpeg('blue'), id);
   expect(await answerTo(uploadPhoto(courier, await jpeg('blue'), id))).toBe('not_found');
-  expect(await colourAt(await asServed(orderer, id))).toBe('red');
+  expect(await colorAt(await asServed(orderer, id))).toBe('red');
 });
 
 test('two deliveries sent together each keep their own photo', async () => {
   const { orderer, courier } = await makePair(server);
   const shown = await Promise.all(
-    ['red', 'blue'].map(async (colour) => {
+    ['red', 'blue'].map(async (color) => {
       const order = await orderAt('picked_up', orderer, courier);
-      await deliver(courier, order, { photoId: await uploadPhoto(courier, await jpeg(colour)) });
+      await deliver(courier, order, { photoId: await uploadPhoto(courier, await jpeg(color)) });
       const [{ url }] = (await reread(orderer, order)).attachments;
-      return colourAt(await orderer.call('getPhoto', { id: url.split('/').at(-1) }));
+      return colorAt(await orderer.call('getPhoto', { id: url.split('/').at(-1) }));
     }),
   );
   expect(shown).toEqual(['red', 'blue']);

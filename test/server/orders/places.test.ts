@@ -30,7 +30,7 @@ test.each([
 );
 
 test.each(['pickup', 'dropoff'])(
-  'a %s on the boundary is inside, and a metre further is not',
+  'a %s on the boundary is inside, and a meter further is not',
   async (end) => {
     const { orderer } = await makePair(server);
     const trip = (meters) => ({ pickup: pin(0), dropoff: pin(0), [end]: pin(meters), holdCents: 600 });

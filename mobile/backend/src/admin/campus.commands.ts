@@ -30,7 +30,7 @@ const fieldsOf = <T extends Typed>({ lat, lng, radius, timezone, ...rest }: T) =
 
 const DOMAINS = [
   '--domains <list>',
-  'its students’ e-mail domains, the main one first',
+  'its students’ email domains, the main one first',
   parsedAs(domainList),
 ] as const;
 
@@ -44,11 +44,11 @@ const directoryOptions = (command: Command) =>
     .option('--city <city>', 'its city', parsedAs(field.line(LIMITS.placeChars)))
     .option('--state <state>', 'like MD', parsedAs(field.line(LIMITS.placeChars)))
     .option('--aliases <list>', 'nicknames, separated by |', parsedAs(aliasList))
-    .option('--size <class>', '1 (small) to 5 (large); search favours large colleges', parsedAs(sizeClass));
+    .option('--size <class>', '1 (small) to 5 (large); search favors large colleges', parsedAs(sizeClass));
 
 const describe = (campus: Campus) =>
   say(`${campus.name} (${campus.id}) is ${campus.active ? 'open' : 'not open'}.
-E-mail domains: ${campus.domains.join(', ')}
+Email domains: ${campus.domains.join(', ')}
 Delivery area: ${campus.radiusKm} km around ${campus.centerLat}, ${campus.centerLng}
 Time zone: ${campus.timeZone ?? 'not set'}`);
 
@@ -114,12 +114,12 @@ export function addCampusCommands(program: Command): void {
       await change('edit', which, (campus) => editCampus(campus, fieldsOf(requireChanges(options))));
     });
 
-  areaOptions(onCampus('open', 'start taking orders, and e-mail the waitlist'))
+  areaOptions(onCampus('open', 'start taking orders, and email the waitlist'))
     .option(...DOMAINS)
     .action(async (which: string, options: Typed) => {
       const told = await change('open', which, (campus) => openCampus(campus, fieldsOf(options)));
       say(
-        `Check that its students’ addresses use these domains. People on its waitlist to be e-mailed: ${told}.`,
+        `Check that its students’ addresses use these domains. People on its waitlist to be emailed: ${told}.`,
       );
     });
 

@@ -3,7 +3,7 @@ import { InvalidArgumentError, type Command } from 'commander';
 
 const escape = (character: string) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
 
-/** People's text must not move the cursor, recolour the terminal or reverse a line. */
+/** People's text must not move the cursor, recolor the terminal or reverse a line. */
 export const printable = (text: string): string => text.replace(/(?!\n)[\p{Cc}\p{Bidi_Control}]/gu, escape);
 
 export const say = (text: string): void => console.log(printable(text));

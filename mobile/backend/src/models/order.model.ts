@@ -1,12 +1,12 @@
-import type {
-  CostAnswer,
-  GiveBackReason,
-  IfAbsent,
-  ItemSize,
-  OrderStatus,
-  OrderType,
-  Outcome,
-  Party,
+import {
+  type CostAnswer,
+  type GiveBackReason,
+  type IfAbsent,
+  type ItemSize,
+  type OrdererPart,
+  type OrderStatus,
+  type OrderType,
+  type Outcome,
 } from '@quadhop/contract';
 import type { Attributes } from 'sequelize';
 import { column, defaulted, defineModel, nullable } from './define';
@@ -37,7 +37,7 @@ const columns = {
   note: nullable(column.text),
   readyAt: nullable(column.date),
   ifAbsent: column.oneOf<IfAbsent>(),
-  ordererIs: nullable(column.oneOf<Party | 'neither'>()),
+  ordererIs: nullable(column.oneOf<OrdererPart>()),
   senderName: nullable(column.text),
   senderPhone: nullable(column.text),
   recipientName: nullable(column.text),

@@ -3,7 +3,7 @@ import { View, type ViewProps } from 'react-native';
 import { Divider, Touchable } from '@/components/ui';
 import { makeStyles, radius, space } from '@/constants/theme';
 
-interface CardProps extends Pick<ViewProps, 'children' | 'style' | 'testID' | 'onLayout'> {
+interface CardProps extends Pick<ViewProps, 'children' | 'style'> {
   /** Names the card as a group or, with `onPress`, as a button. */
   label?: string;
   onPress?: () => void;

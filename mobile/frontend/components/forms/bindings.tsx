@@ -1,4 +1,11 @@
-import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import {
+  useController,
+  type Control,
+  type FieldErrors,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
+import { Strip } from '@/components/ui';
 import { Checkbox, type CheckboxProps } from './Checkbox';
 import { Chips, type ChipsProps } from './Chips';
 import { SwitchRow, type SwitchRowProps } from './SwitchRow';
@@ -61,3 +68,7 @@ export function FormSwitch<Values extends FieldValues, Output>({
   const { field } = useController({ control, name });
   return <SwitchRow value={!!field.value} onChange={field.onChange} {...rest} />;
 }
+
+/** A failure that belongs to none of the form's fields. */
+export const FormFailure = ({ errors: { root } }: { errors: Pick<FieldErrors, 'root'> }) =>
+  root?.message ? <Strip tone="danger" text={root.message} /> : null;

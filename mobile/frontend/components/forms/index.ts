@@ -1,4 +1,4 @@
-export { FormCheckbox, FormChips, FormField, FormSwitch } from './bindings';
+export { FormCheckbox, FormChips, FormFailure, FormField, FormSwitch } from './bindings';
 export { Checkbox } from './Checkbox';
 export { Chips, type Option } from './Chips';
 export { CodeDigits, CodeInput } from './Code';

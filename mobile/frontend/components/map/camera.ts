@@ -4,7 +4,7 @@ import type { MapCamera, MapSize } from '@/services/tileMap';
 const METERS_PER_DEGREE = 111_195;
 const CLOSEST = 0.25;
 const FARTHEST = 80;
-/** A fitted view never comes closer than this, so that a lone pin keeps its neighbours. */
+/** A fitted view never comes closer than this, so that a lone pin keeps its neighbors. */
 const STREET_LEVEL = 1.2;
 /** Room for a pin and its label at each edge. */
 const MARGIN = { x: 64, y: 36 };
@@ -60,7 +60,7 @@ export function fit(points: readonly Point[], size: MapSize): MapCamera {
   return { center, metersPerPoint: Math.max(STREET_LEVEL, across, down) };
 }
 
-/** The centre and the four fifths of the places nearest to it: a far-off farm shouldn't shrink the quad. */
+/** The center and the four fifths of the places nearest to it: a far-off farm shouldn't shrink the quad. */
 export function heartOf(center: Point, places: readonly Point[]): Point[] {
   const byDistance = [...places].sort((a, b) => distanceMeters(center, a) - distanceMeters(center, b));
   return [center, ...byDistance.slice(0, Math.ceil(places.length * 0.8))];

@@ -8,7 +8,7 @@ const HEIGHT = 18;
 const LONGEST = 26;
 const EDGE = 6;
 
-/** Centred on its spot. */
+/** Centered on its spot. */
 export interface Box extends Spot, MapSize {}
 
 export interface Label extends Box {

@@ -1,7 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
-import { Button, Strip } from '@/components/ui';
+import { FormFailure } from '@/components/forms';
+import { Button } from '@/components/ui';
 import { useConfirmDiscard } from '@/hooks/useConfirmDiscard';
 import { useLastErrorInView } from '@/hooks/useLastErrorInView';
 import { Header } from './Header';
@@ -37,7 +38,7 @@ export function FormScreen<Values extends FieldValues, Checked>({
       header={<Header back {...header} />}
       footer={
         <>
-          {!!errors.root?.message && <Strip tone="danger" text={errors.root.message} />}
+          <FormFailure errors={errors} />
           <Button label={submitLabel} busy={isSubmitting} onPress={onSubmit} />
         </>
       }

@@ -13,7 +13,7 @@ interface HeaderProps {
   back?: boolean;
   /** Shows the same button with another effect, such as a wizard's previous step. */
   onBack?: () => void;
-  /** Centred when there is a back button, unless told otherwise. */
+  /** Centered when there is a back button, unless told otherwise. */
   align?: 'left' | 'center';
   /** A large title under the app's name. */
   greeting?: boolean;
@@ -22,7 +22,7 @@ interface HeaderProps {
 }
 
 export function Header({ title, subtitle, back, onBack, align, greeting, trailing, children }: HeaderProps) {
-  const { t } = useTranslation('kit');
+  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const navigation = use(NavigationContext);
   const goBack = onBack ?? (back ? () => navigation?.goBack() : undefined);

@@ -1,21 +1,15 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CountBadge, Text, Touchable } from '@/components/ui';
+import { Text, Touchable } from '@/components/ui';
 import { makeStyles, radius, sizes, space, useTheme } from '@/constants/theme';
 
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
-  const { t } = useTranslation('kit');
   const styles = useStyles();
   const { colors } = useTheme();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, space.sm) }]}>
       {state.routes.map((route, index) => {
-        const {
-          title: label = route.name,
-          tabBarBadge: badge,
-          tabBarIcon,
-        } = descriptors[route.key]?.options ?? {};
+        const { title: label = route.name, tabBarIcon } = descriptors[route.key]?.options ?? {};
         const active = index === state.index;
         const color = active ? 'link' : 'muted';
 
@@ -29,13 +23,12 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             key={route.key}
             role="tab"
             aria-selected={active}
-            aria-label={badge ? t('withNew', { label, badge }) : label}
+            aria-label={label}
             onPress={open}
             style={styles.tab}
           >
-            <View style={styles.icon}>
-              <View aria-hidden>{tabBarIcon?.({ focused: active, color: colors[color], size: 24 })}</View>
-              <CountBadge count={Number(badge)} />
+            <View aria-hidden style={styles.icon}>
+              {tabBarIcon?.({ focused: active, color: colors[color], size: 24 })}
             </View>
             <Text
               variant="caption"

@@ -3,10 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow } from '@/components/cards';
 import { TextField } from '@/components/forms';
-import { Button, Stars, Strip, Text } from '@/components/ui';
+import { Button, FailureStrip, Stars, Text } from '@/components/ui';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useOnline } from '@/hooks/useOnline';
-import { errorMessage } from '@/services/errorMessage';
 
 interface RatingCardProps {
   orderId: string;
@@ -48,7 +47,7 @@ export function RatingCard({ orderId, name, myStars }: RatingCardProps) {
             value={comment}
             onChangeText={setComment}
           />
-          {rate.isError && <Strip tone="danger" text={errorMessage(rate.error)} />}
+          <FailureStrip error={rate.error} />
           <Button
             small
             label={t('rating.send')}

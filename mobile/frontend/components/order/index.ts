@@ -1,2 +1,3 @@
 export { OrderSteps } from './OrderSteps';
 export { RatingCard } from './RatingCard';
+export { TripMap } from './TripMap';

@@ -1,11 +1,11 @@
 import { isRefusal } from '@quadhop/contract';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/cards';
-import { Button, Column, Strip } from '@/components/ui';
+import { Button, Column, FailureStrip } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
 import { useOnline } from '@/hooks/useOnline';
 import { usePaymentSetup } from '@/hooks/usePaymentSetup';
-import { errorMessage } from '@/services/errorMessage';
+import { methodName } from '@/services/words';
 
 export const needsAnotherCard = (error: unknown): boolean =>
   isRefusal(error, 'card_declined', 'card_required');
@@ -20,7 +20,7 @@ export function CardRow({ onChanged }: { onChanged?: () => void }) {
     <Column>
       <ListRow
         icon="credit-card"
-        title={card ? t('card.named', { brand: card.brand, last4: card.last4 }) : t('card.none')}
+        title={card ? methodName(card) : t('card.none')}
         subtitle={card ? card.expires && t('card.expires', { date: card.expires }) : t('card.noneHint')}
         trailing={
           <Button
@@ -33,7 +33,7 @@ export function CardRow({ onChanged }: { onChanged?: () => void }) {
           />
         }
       />
-      {setup.isError && <Strip tone="danger" text={errorMessage(setup.error)} />}
+      <FailureStrip error={setup.error} />
     </Column>
   );
 }

@@ -1,11 +1,10 @@
 import { formatCents, type Me } from '@quadhop/contract';
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow } from '@/components/cards';
-import { Button, Divider, Strip } from '@/components/ui';
+import { Button, Divider, FailureStrip } from '@/components/ui';
 import { useDialog } from '@/context/DialogContext';
 import { useKeyedMutation } from '@/hooks/useApiMutation';
 import { useOnline } from '@/hooks/useOnline';
-import { errorMessage } from '@/services/errorMessage';
 import { CardRow } from './CardRow';
 
 export function DebtCard({ debt, onOpenOrder }: { debt: Me['debts'][number]; onOpenOrder?: () => void }) {
@@ -27,7 +26,7 @@ export function DebtCard({ debt, onOpenOrder }: { debt: Me['debts'][number]; onO
       />
       <Divider />
       <CardRow onChanged={pay.reset} />
-      {pay.isError && <Strip tone="danger" text={errorMessage(pay.error)} />}
+      <FailureStrip error={pay.error} />
       <Button
         small
         label={t('debt.pay', { amount })}

@@ -1,4 +1,11 @@
-import { formatCents, formatDistance, itemHold, totalHold, type OrderCore } from '@quadhop/contract';
+import {
+  formatCents,
+  formatDistance,
+  ITEM_MARGIN_PERCENT,
+  itemHold,
+  totalHold,
+  type OrderCore,
+} from '@quadhop/contract';
 import { useTranslation } from 'react-i18next';
 import { AmountRow } from '@/components/cards';
 import { Divider } from '@/components/ui';
@@ -19,7 +26,7 @@ export function HoldRows({ price, extraCents = 0 }: { price: Price; extraCents?:
       {estimate > 0 && (
         <AmountRow
           label={t('money.itemHold')}
-          detail={t('money.itemHoldDetail', { amount: formatCents(estimate) })}
+          detail={t('money.itemHoldDetail', { amount: formatCents(estimate), margin: ITEM_MARGIN_PERCENT })}
           cents={itemHold(estimate)}
         />
       )}

@@ -5,8 +5,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Card, ListRow } from '@/components/cards';
-import { FormChips, FormField, FormSwitch } from '@/components/forms';
-import { Strip } from '@/components/ui';
+import { FormChips, FormFailure, FormField, FormSwitch } from '@/components/forms';
 import { Body } from '@/components/ui/Body';
 import { useSaveLocation } from '@/hooks/useLocations';
 import { useSubmit } from '@/hooks/useSubmit';
@@ -93,7 +92,7 @@ export function DetailStep({ spot, onBack, onDone }: DetailStepProps) {
           />
         )}
       </Card>
-      {!!formState.errors.root?.message && <Strip tone="danger" text={formState.errors.root.message} />}
+      <FormFailure errors={formState.errors} />
     </Body>
   );
 }

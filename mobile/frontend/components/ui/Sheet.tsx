@@ -17,15 +17,13 @@ interface PanelProps extends BodyProps {
   onClose(): void;
   /** What Android's back does in place of closing, in a sheet with steps. */
   onBack?: () => void;
-  /** As tall as the screen. A sheet that doesn't scroll always is. */
-  full?: boolean;
 }
 
 export function Sheet({ visible, ...panel }: PanelProps & { visible: boolean }) {
   return visible ? <Panel {...panel} /> : null;
 }
 
-function Panel({ title, subtitle, onClose, onBack, full, ...body }: PanelProps) {
+function Panel({ title, subtitle, onClose, onBack, ...body }: PanelProps) {
   const { t } = useTranslation('kit');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -57,11 +55,7 @@ function Panel({ title, subtitle, onClose, onBack, full, ...body }: PanelProps) 
       >
         <Animated.View
           onAccessibilityEscape={onClose}
-          style={[
-            styles.panel,
-            (full || body.scroll === false) && styles.full,
-            { transform: [{ translateY }] },
-          ]}
+          style={[styles.panel, body.scroll === false && styles.full, { transform: [{ translateY }] }]}
         >
           <Row style={styles.bar}>
             <Column gap="none" fill>

@@ -1,6 +1,7 @@
 export { Avatar } from './Avatar';
 export { Badge, CountBadge } from './Badge';
 export { Button, type ButtonProps } from './Button';
+export { FailureStrip } from './FailureStrip';
 export { Gradient } from './Gradient';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';

@@ -1,4 +1,4 @@
-/** Drawings stand on the header's blue in both schemes, so their colours do not change with it. */
+/** Drawings stand on the header's blue in both schemes, so their colors do not change with it. */
 export const artwork = {
   white: '#FFFFFF',
   wall: '#DCEBFF',

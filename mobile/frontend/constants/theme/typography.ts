@@ -26,7 +26,6 @@ export const MAX_TEXT_SCALE = 2;
 export const typography = {
   display: { fontFamily: fonts.bold, fontSize: 36, lineHeight: 44 },
   hero: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 34 },
-  heading: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 30 },
   title: { fontFamily: fonts.semibold, fontSize: 20, lineHeight: 26 },
   subtitle: { fontFamily: fonts.semibold, fontSize: 18, lineHeight: 24 },
   section: { fontFamily: fonts.semibold, fontSize: 16, lineHeight: 22 },

@@ -115,7 +115,6 @@ export const account = {
     card: 'Payment card',
     payout_account: 'Payout account',
     none: 'None yet. Add one',
-    method: '{{brand}} ending {{last4}}',
     replace: 'Use another card',
     remove: 'Remove card',
   },

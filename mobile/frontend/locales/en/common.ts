@@ -1,12 +1,9 @@
 export const common = {
   appName: 'Quadhop',
   back: 'Back',
-  cancel: 'Cancel',
-  close: 'Close',
   continue: 'Continue',
   done: 'Done',
   save: 'Save',
-  retry: 'Try again',
   tabs: { Home: 'Home', Orders: 'Orders', Courier: 'Courier', Earnings: 'Earnings', Profile: 'Profile' },
   orderType: {
     dining: 'Dining hall',
@@ -15,6 +12,8 @@ export const common = {
     package: 'Package',
     person_to_person: 'Person to person',
   },
+  rating: { new: 'New', stars: '{{average}} stars' },
+  paymentMethod: '{{brand}} ending {{last4}}',
   signOut: 'Sign out',
   offline: {
     banner: 'You’re offline. Reconnecting…',

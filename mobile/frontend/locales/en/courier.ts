@@ -39,7 +39,7 @@ export const courier = {
     headingAsk: 'Where are you heading?',
     headingTo: 'Heading to',
     headingClear: 'Clear destination',
-    fromCentre: 'Measured from the campus center',
+    fromCenter: 'Measured from the campus center',
     locate: 'Locate me',
     locationOff: 'Location is off for Quadhop',
     locationOffHint: 'Allow it to see which jobs are near you. Your position stays on this phone.',
@@ -168,7 +168,7 @@ export const courier = {
 
   claim: {
     ask: 'Already paid for the items?',
-    askHint: 'Send the receipt within 24 hours to be repaid.',
+    askHint: 'Send the receipt within {{span}} to be repaid.',
     open: 'Claim what I paid',
     title: 'Claim what you paid',
     hint: 'Our team checks the receipt, then repays you.',
@@ -217,7 +217,6 @@ export const courier = {
 
   earnings: {
     title: 'Earnings',
-    wallet: 'Your earnings',
     today: 'Today',
     week: 'This week',
     paidInto: 'Paid into',

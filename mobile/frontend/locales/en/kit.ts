@@ -1,6 +1,4 @@
 export const kit = {
-  appName: 'Quadhop',
-  back: 'Back',
   cancel: 'Cancel',
   clear: 'Clear',
   close: 'Close',
@@ -14,7 +12,6 @@ export const kit = {
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   counter: '{{length}}/{{max}}',
-  withNew: '{{label}}, {{badge}} new',
   stars_one: '{{count}} star',
   stars_other: '{{count}} stars',
   progress: {

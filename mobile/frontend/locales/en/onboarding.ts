@@ -58,7 +58,6 @@ export const onboarding = {
     secureDetail: 'You enter them on our payment provider’s page. Quadhop never sees your account number.',
     noCard: 'No payment card needed',
     noCardDetail: 'It costs nothing to join.',
-    account: '{{brand}} ending {{last4}}',
   },
   review: {
     title: 'Check and send',

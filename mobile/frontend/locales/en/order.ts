@@ -119,8 +119,6 @@ export const order = {
   },
   courier: {
     label: 'Your courier',
-    new: 'New',
-    stars: '{{average}} stars',
     deliveries_one: '{{count}} delivery',
     deliveries_other: '{{count}} deliveries',
     chat: 'Chat',
@@ -159,7 +157,7 @@ export const order = {
     cancelFeeDetail: 'half of the {{amount}} fee',
     items: 'Items',
     itemHold: 'Item hold',
-    itemHoldDetail: '{{amount}} + 20%',
+    itemHoldDetail: '{{amount}} + {{margin}}%',
     extraHold: 'Extra you approved',
     tip: 'Tip',
     refund: 'Refund',

@@ -61,9 +61,8 @@ export const request = {
     choose: 'Choose a time',
     at: 'Ready at {{time}}',
     passed: '{{time}} has passed, so it counts as ready now.',
-    tooFar: 'Choose a ready time within the next 3 hours',
     afterExpiry:
-      'A request expires if nobody accepts it within an hour, whatever its ready time. Placed now, it needs a courier by {{time}}.',
+      'A request expires if nobody accepts it within {{span}}, whatever its ready time. Placed now, it needs a courier by {{time}}.',
   },
   ifAbsent: { label: 'If nobody is there', leave: 'Leave it, with a photo', return: 'Bring it back' },
   note: {
@@ -140,7 +139,6 @@ export const request = {
     unfinishedHint: 'Fill in what is missing, then come back.',
   },
   card: {
-    named: '{{brand}} ending {{last4}}',
     expires: 'Expires {{date}}',
     none: 'No card yet',
     noneHint: 'Quadhop never sees its number',

@@ -4,10 +4,9 @@ import type { RootParams } from '../params';
 import { accountFeature } from './account';
 import { campusFeature } from './campus';
 import { courierFeature } from './courier';
-import { handoffFeature } from './handoff';
 import { orderFeature } from './order';
 
-const features = [accountFeature, campusFeature, orderFeature, courierFeature, handoffFeature];
+const features = [accountFeature, campusFeature, orderFeature, courierFeature];
 
 export const screensOf = (stage: Stage) =>
   features

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { CodeInput } from '@/components/forms';
 import { Header, Screen } from '@/components/navigation';
-import { Button, Column, Strip, Text } from '@/components/ui';
+import { Button, Column, FailureStrip, Strip, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useNow } from '@/hooks/useNow';
 import { errorMessage } from '@/services/errorMessage';
@@ -97,7 +97,7 @@ export function CodeStep({ email, verify, resend, onBack, closeWhenDone }: CodeS
         error={check.error ? errorMessage(check.error) : undefined}
       />
       {again.isSuccess && <Strip tone="success" icon="check-circle" text={t('code.resent')} />}
-      {again.isError && <Strip tone="danger" text={errorMessage(again.error)} />}
+      <FailureStrip error={again.error} />
       <ResendButton key={resends} busy={again.isPending} onPress={() => again.mutate()} />
     </Screen>
   );

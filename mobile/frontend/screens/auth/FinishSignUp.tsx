@@ -3,10 +3,10 @@ import { SignUpDetails } from '@quadhop/contract';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
+import { NameField, PhoneField, TermsField, thenGoTo } from '@/components/forms/personal';
 import { FormScreen } from '@/components/navigation';
 import { Strip } from '@/components/ui';
 import { useSubmit } from '@/hooks/useSubmit';
-import { NameField, PhoneField, TermsField, thenGoTo } from './fields';
 
 interface FinishSignUpProps {
   email: string;

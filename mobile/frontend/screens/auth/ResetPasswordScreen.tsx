@@ -3,6 +3,7 @@ import { Address, field } from '@quadhop/contract';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { EmailField, NewPasswordField, thenGoTo, thenSubmit } from '@/components/forms/personal';
 import { FormScreen } from '@/components/navigation';
 import { Text } from '@/components/ui';
 import { useSession } from '@/context/SessionContext';
@@ -11,7 +12,6 @@ import { useSubmit } from '@/hooks/useSubmit';
 import type { ScreenProps } from '@/navigation/params';
 import { CodeSignIn } from './CodeSignIn';
 import { CodeStep } from './CodeStep';
-import { EmailField, NewPasswordField, thenGoTo, thenSubmit } from './fields';
 
 const Values = Address.extend({ password: field.password });
 

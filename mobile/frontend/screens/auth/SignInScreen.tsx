@@ -3,6 +3,8 @@ import { Address, Credentials, isRefusal, parseOrRefuse } from '@quadhop/contrac
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { FormFailure } from '@/components/forms';
+import { EmailField, PasswordField, thenGoTo, thenSubmit } from '@/components/forms/personal';
 import { Header, Screen } from '@/components/navigation';
 import { Button, Column, Divider, Row, Strip, Text } from '@/components/ui';
 import { useSession } from '@/context/SessionContext';
@@ -10,7 +12,6 @@ import { useSubmit } from '@/hooks/useSubmit';
 import type { ScreenProps } from '@/navigation/params';
 import { putErrorOnForm } from '@/services/formErrors';
 import { CodeSignIn } from './CodeSignIn';
-import { EmailField, PasswordField, thenGoTo, thenSubmit } from './fields';
 
 const Rule = () => (
   <Column fill>
@@ -52,7 +53,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         <Column>
           <EmailField control={control} name="email" {...thenGoTo(() => form.setFocus('password'))} />
           <Button label={t('signIn.byCode')} busy={byCode.isPending} onPress={() => byCode.mutate()} />
-          {!!errors.root?.message && <Strip tone="danger" text={errors.root.message} />}
+          <FormFailure errors={errors} />
         </Column>
         <Row>
           <Rule />

@@ -4,6 +4,14 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import {
+  EmailField,
+  NameField,
+  NewPasswordField,
+  PhoneField,
+  TermsField,
+  thenGoTo,
+} from '@/components/forms/personal';
 import { FormScreen } from '@/components/navigation';
 import { Button } from '@/components/ui';
 import { useSession } from '@/context/SessionContext';
@@ -11,7 +19,6 @@ import { useChosenCollege } from '@/hooks/useChosenCollege';
 import { useSubmit } from '@/hooks/useSubmit';
 import type { ScreenProps } from '@/navigation/params';
 import { CodeSignIn, type Claim } from './CodeSignIn';
-import { EmailField, NameField, NewPasswordField, PhoneField, TermsField, thenGoTo } from './fields';
 
 const Values = SignUp.extend({
   password: z

@@ -1,12 +1,11 @@
 import { campusesForEmail, type College } from '@quadhop/contract';
 import { useTranslation } from 'react-i18next';
 import { Card, InfoRow } from '@/components/cards';
-import { Button, EmptyState, Sheet, Strip } from '@/components/ui';
+import { Button, EmptyState, FailureStrip, Sheet, Strip } from '@/components/ui';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useMe } from '@/hooks/useMe';
 import { largestFirst } from '@/services/collegeSearch';
-import { errorMessage } from '@/services/errorMessage';
 import { whereabouts } from './CollegeList';
 import { acceptsAddress, nextStepFor } from './nextStep';
 
@@ -41,7 +40,7 @@ export function CollegeSheet({ college, colleges, joining, onJoin, onClose }: Co
 
   const footer = (
     <>
-      {write?.error && <Strip tone="danger" text={errorMessage(write.error)} />}
+      <FailureStrip error={write?.error} />
       {step === 'waiting' && <Button label={t('common:done')} onPress={onClose} />}
       <Button
         variant={step === 'waiting' ? 'text' : 'primary'}

@@ -3,12 +3,12 @@ import { CollegeSuggestion } from '@quadhop/contract';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormField } from '@/components/forms';
-import { Button, Sheet, Strip } from '@/components/ui';
+import { FormFailure, FormField } from '@/components/forms';
+import { EmailField, thenSubmit } from '@/components/forms/personal';
+import { Button, Sheet } from '@/components/ui';
 import { useDialog } from '@/context/DialogContext';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useOptionalMe } from '@/hooks/useMe';
-import { EmailField, thenSubmit } from '@/screens/auth/fields';
 import { putErrorOnForm } from '@/services/formErrors';
 
 /** `searched` starts the form off, so that nothing is typed twice. */
@@ -55,7 +55,7 @@ export function NotListed({ searched }: { searched: string }) {
         onClose={() => setVisible(false)}
         footer={
           <>
-            {errors.root?.message && <Strip tone="danger" text={errors.root.message} />}
+            <FormFailure errors={errors} />
             <Button label={t('suggest.send')} busy={sending.isPending} onPress={send} />
           </>
         }

@@ -7,7 +7,7 @@ import { useOnline } from '@/hooks/useOnline';
 import { chatArgs, forgetOlderPages } from './messageCache';
 import { useOutbox, type ChatMessage } from './useOutbox';
 
-/** Only while the chat is on screen: a message that stays unread is sent on by e-mail. */
+/** Only while the chat is on screen: a message that stays unread is sent on by email. */
 function useMarkRead(id: string, newestTheirs: string | undefined) {
   const { mutate } = useApiMutation('readMessages', { refresh: ['listNotifications'] });
   const onTop = useIsFocused();

@@ -8,11 +8,11 @@ import { Text, Touchable } from '@/components/ui';
 import { makeStyles, space } from '@/constants/theme';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import type { TabProps } from '@/navigation/params';
+import { dotted } from '@/services/words';
 import { useMyJobs } from './hooks/useMyJobs';
 import { MyJobs } from './mine/MyJobs';
 import { OpenJobs } from './open/OpenJobs';
 import { useOpenJobs } from './open/useOpenJobs';
-import { dotted } from './words';
 
 type Tab = TabProps<'Courier'>;
 

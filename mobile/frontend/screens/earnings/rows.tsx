@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/cards';
 import { Badge, Text } from '@/components/ui';
 import { orderTypeIcons } from '@/constants/orderTypes';
-import { dotted } from '@/screens/courier/words';
 import { formatDayAndTime, formatTime } from '@/services/time';
+import { dotted } from '@/services/words';
 
 const STATUS_TONES = { pending: 'warning', sent: 'success', failed: 'danger' } as const;
 

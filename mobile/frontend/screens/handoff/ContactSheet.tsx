@@ -9,14 +9,14 @@ import {
 } from '@quadhop/contract';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormField } from '@/components/forms';
+import { FormFailure, FormField } from '@/components/forms';
 import { Button, Sheet, Strip } from '@/components/ui';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useConfirmDiscard } from '@/hooks/useConfirmDiscard';
+import { useKeepOrder } from '@/hooks/useKeepOrder';
 import { useSubmit } from '@/hooks/useSubmit';
 import { contactInputs } from './contactInputs';
 import { handoffOf } from './people';
-import { useKeepOrder } from './useKeepOrder';
 import { useLinkActions } from './useLinkActions';
 
 interface ContactSheetProps {
@@ -65,7 +65,7 @@ export function ContactSheet({ order, party, onClose }: ContactSheetProps) {
       onClose={leave}
       footer={<Button label={common('save')} busy={isSubmitting} onPress={save} />}
     >
-      {!!errors.root?.message && <Strip tone="danger" text={errors.root.message} />}
+      <FormFailure errors={errors} />
       <FormField control={control} name="name" {...contactInputs(t).name} />
       <FormField control={control} name="phone" {...contactInputs(t).phone} />
       {phone !== formerPhone && party !== order.ordererIs && (

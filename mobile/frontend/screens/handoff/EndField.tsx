@@ -6,6 +6,7 @@ import { Card, InfoRow } from '@/components/cards';
 import { FieldError, FormField } from '@/components/forms';
 import { spotLabel, SpotPicker } from '@/components/places';
 import { Button, Column, Sheet } from '@/components/ui';
+import { dotted } from '@/services/words';
 import type { RequestForm } from '../request/draft';
 import { contactInputs } from './contactInputs';
 import { RecentPeople } from './RecentPeople';
@@ -54,7 +55,7 @@ export function EndField({ form, party }: { form: RequestForm; party: Party }) {
       <InfoRow
         icon={icon}
         label={label}
-        value={[person, place].filter(Boolean).join(' · ')}
+        value={dotted(person, place)}
         placeholder={t(own ? 'end.yourPlace' : `end.${party}.placeholder`)}
         onPress={() => (own ? setPicking : setEditing)(true)}
       />

@@ -1,4 +1,4 @@
-import { ITEM_SIZES, LIMITS, PARTIES } from '@quadhop/contract';
+import { ITEM_SIZES, LIMITS, ORDERER_PARTS, PARTIES } from '@quadhop/contract';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/cards';
@@ -8,8 +8,6 @@ import { DescriptionField, IfAbsentField, NoteField, PhotosField, ReadyTimeField
 import { EndField } from './EndField';
 import { ItemConfirmation } from './ItemConfirmation';
 import { swapEnds } from './swapEnds';
-
-const MODES = [...PARTIES, 'neither'] as const;
 
 /** The body of a person-to-person request. */
 export function PersonToPersonFields({ form }: { form: RequestForm }) {
@@ -31,7 +29,7 @@ export function PersonToPersonFields({ form }: { form: RequestForm }) {
     <>
       <Segmented
         label={t('mode.label')}
-        options={MODES.map((value) => ({ value, label: t(`mode.${value}`) }))}
+        options={ORDERER_PARTS.map((value) => ({ value, label: t(`mode.${value}`) }))}
         value={mode.value}
         onChange={changeMode}
       />

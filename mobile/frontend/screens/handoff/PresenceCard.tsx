@@ -3,14 +3,14 @@ import { PRESENCE_MINUTES, PresenceInput, presenceTime, type OrderView, type Par
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/cards';
-import { FormChips, FormField } from '@/components/forms';
+import { FormChips, FormFailure, FormField } from '@/components/forms';
 import { Button, Strip, Text } from '@/components/ui';
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { useKeepOrder } from '@/hooks/useKeepOrder';
 import { useOnline } from '@/hooks/useOnline';
 import { useSubmit } from '@/hooks/useSubmit';
 import { formatTime } from '@/services/time';
 import { handoffOf } from './people';
-import { useKeepOrder } from './useKeepOrder';
 
 interface PresenceCardProps {
   order: OrderView;
@@ -58,7 +58,7 @@ export function PresenceCard({ order, party, onCorrect }: PresenceCardProps) {
         label={t('own.note')}
         placeholder={t('own.notePlaceholder')}
       />
-      {!!formState.errors.root?.message && <Strip tone="danger" text={formState.errors.root.message} />}
+      <FormFailure errors={formState.errors} />
       <Button small label={t('own.send')} busy={tell.isPending} disabled={!online} onPress={send} />
       {told && words && (
         <Strip tone="success" text={told.note ? t('presence.withNote', { words, note: told.note }) : words} />

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useDevice } from '@/context/DeviceContext';
 import { useDialog } from '@/context/DialogContext';
 import { useKeyedMutation } from '@/hooks/useApiMutation';
+import { useKeepOrder } from '@/hooks/useKeepOrder';
 import { errorMessage } from '@/services/errorMessage';
 import { handoffOf, nameOf } from './people';
-import { useKeepOrder } from './useKeepOrder';
 
 /** Each action takes the order, as a write's answer holds a newer link than the screen does. */
 export function useLinkActions(party: Party) {

@@ -1,5 +1,4 @@
-import { Button, Strip } from '@/components/ui';
-import { errorMessage } from '@/services/errorMessage';
+import { Button, FailureStrip } from '@/components/ui';
 
 interface MainActionProps {
   label: string;
@@ -12,7 +11,7 @@ interface MainActionProps {
 export function MainAction({ write, ...button }: MainActionProps) {
   return (
     <>
-      {!!write?.error && <Strip tone="danger" text={errorMessage(write.error)} />}
+      <FailureStrip error={write?.error} />
       <Button {...button} busy={write?.isPending} />
     </>
   );

@@ -2,10 +2,9 @@ import { coveredCost, formatCents, type OrderView } from '@quadhop/contract';
 import { useTranslation } from 'react-i18next';
 import { AmountRow, Card } from '@/components/cards';
 import { CardRow, needsAnotherCard } from '@/components/payment';
-import { Button, Column, Divider, Photo, Row, SectionTitle, Strip } from '@/components/ui';
+import { Button, Column, Divider, FailureStrip, Photo, Row, SectionTitle, Strip } from '@/components/ui';
 import { useOnline } from '@/hooks/useOnline';
 import { usePhotoSource } from '@/hooks/usePhotoSource';
-import { errorMessage } from '@/services/errorMessage';
 import { courierName } from './turn';
 import { useOrderAction } from './useOrderAction';
 
@@ -39,7 +38,7 @@ export function CostCard({ order, amountCents }: { order: OrderView; amountCents
       <Divider />
       <AmountRow total label={t('cost.asked')} cents={amountCents} />
       {declined && <Strip tone="neutral" text={t('cost.declined', { amount: formatCents(covered) })} />}
-      {answer.isError && <Strip tone="danger" text={errorMessage(answer.error)} />}
+      <FailureStrip error={answer.error} />
       {needsAnotherCard(answer.error) && <CardRow onChanged={answer.reset} />}
       <Row gap="sm">
         {!declined && <Button small variant="outline" label={t('cost.decline')} {...answering(false)} />}

@@ -4,17 +4,16 @@ import { Card, ListRow } from '@/components/cards';
 import { Avatar, Button } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePhotoSource } from '@/hooks/usePhotoSource';
+import { dotted, ratingOf } from '@/services/words';
 
 export function CourierCard({ order: { id, unreadCount }, courier }: { order: OrderView; courier: Person }) {
   const { t } = useTranslation('order');
   const navigation = useAppNavigation();
   const sourceOf = usePhotoSource();
-  const record = [
-    courier.ratingCount > 0
-      ? t('courier.stars', { average: courier.ratingAvg.toFixed(1) })
-      : t('courier.new'),
+  const record = dotted(
+    ratingOf(courier),
     courier.deliveryCount > 0 && t('courier.deliveries', { count: courier.deliveryCount }),
-  ];
+  );
   return (
     <Card label={t('courier.label')}>
       <ListRow
@@ -22,7 +21,7 @@ export function CourierCard({ order: { id, unreadCount }, courier }: { order: Or
           <Avatar name={courier.firstName} source={courier.photoUrl ? sourceOf(courier.photoUrl) : null} />
         }
         title={courier.firstName}
-        subtitle={record.filter(Boolean).join(' · ')}
+        subtitle={record}
         lines={2}
         trailing={
           <Button

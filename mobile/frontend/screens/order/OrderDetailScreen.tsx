@@ -3,9 +3,8 @@ import { isToday } from 'date-fns/isToday';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
-import { MapView } from '@/components/map';
 import { Header, Screen } from '@/components/navigation';
-import { RatingCard } from '@/components/order';
+import { RatingCard, TripMap } from '@/components/order';
 import { DebtCard } from '@/components/payment';
 import { Button, StateView } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
@@ -66,7 +65,7 @@ export function OrderDetailScreen({ route, navigation }: ScreenProps<'OrderDetai
 }
 
 function Sections({ order }: { order: OrderView }) {
-  const { id, status, pickup, dropoff, costAskedCents, deliveredAt } = order;
+  const { id, status, costAskedCents, deliveredAt } = order;
   const debts = useMe().debts.filter(({ orderId }) => orderId === id);
   return (
     <>
@@ -83,13 +82,7 @@ function Sections({ order }: { order: OrderView }) {
       <HandoffCards order={order} />
       {!isActive(status) && <ReceiptCard order={order} unpaid={debts.length > 0} />}
       {!isActive(status) && <OrderAgainButton order={order} variant={deliveredAt ? 'outline' : 'primary'} />}
-      <MapView
-        line
-        pins={[
-          { ...pickup, kind: 'pickup', label: pickup.name },
-          { ...dropoff, kind: 'dropoff', label: dropoff.name },
-        ]}
-      />
+      <TripMap order={order} />
       <DetailsCard order={order} />
       {isActive(status) && <ReceiptCard order={order} unpaid={false} />}
       <Timeline order={order} />

@@ -2,13 +2,12 @@ import { hasPassed, type OrderView } from '@quadhop/contract';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/cards';
 import { OrderSteps } from '@/components/order';
-import { Button, Photo, SectionTitle, Strip, Text } from '@/components/ui';
+import { Button, FailureStrip, Photo, SectionTitle, Strip, Text } from '@/components/ui';
 import { useDialog } from '@/context/DialogContext';
 import { useNow } from '@/hooks/useNow';
 import { useOnline } from '@/hooks/useOnline';
 import { usePhotoSource } from '@/hooks/usePhotoSource';
 import { PresenceStrip } from '@/screens/handoff/PresenceStrip';
-import { errorMessage } from '@/services/errorMessage';
 import { CancelButton } from './CancelButton';
 import { courierName, lastEvent, minutesToExpiry, statusOf, turnOf } from './turn';
 import { useOrderAction } from './useOrderAction';
@@ -50,7 +49,7 @@ function PostAgain({ order, now }: { order: OrderView; now: number }) {
       <Text variant="caption" color="muted">
         {t('orderDetail.pausedHint', { count: minutesToExpiry(order, now) })}
       </Text>
-      {confirm.isError && <Strip tone="danger" text={errorMessage(confirm.error)} />}
+      <FailureStrip error={confirm.error} />
       <Button
         small
         label={t('orderDetail.postAgain')}
@@ -82,7 +81,7 @@ function FindAnotherCourier({ order }: { order: OrderView }) {
 
   return (
     <>
-      {release.isError && <Strip tone="danger" text={errorMessage(release.error)} />}
+      <FailureStrip error={release.error} />
       <Button
         small
         label={t('orderDetail.findAnother')}

@@ -1,6 +1,6 @@
 import type { OrderView } from '@quadhop/contract';
 import { useKeyedMutation } from '@/hooks/useApiMutation';
-import { useKeepOrder } from '@/screens/handoff/useKeepOrder';
+import { useKeepOrder } from '@/hooks/useKeepOrder';
 
 type OrderAction = 'cancelOrder' | 'confirmOrder' | 'findAnotherCourier' | 'answerCost' | 'changeTip';
 

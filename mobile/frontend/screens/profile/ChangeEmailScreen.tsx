@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card, InfoRow } from '@/components/cards';
+import { EmailField, thenSubmit } from '@/components/forms/personal';
 import { FormScreen } from '@/components/navigation';
 import { Strip } from '@/components/ui';
 import { useSession } from '@/context/SessionContext';
@@ -11,7 +12,6 @@ import { useChosenCollege } from '@/hooks/useChosenCollege';
 import { useMe } from '@/hooks/useMe';
 import { useSubmit } from '@/hooks/useSubmit';
 import { CodeStep } from '@/screens/auth/CodeStep';
-import { EmailField, thenSubmit } from '@/screens/auth/fields';
 
 export function ChangeEmailScreen() {
   const { t } = useTranslation('account');

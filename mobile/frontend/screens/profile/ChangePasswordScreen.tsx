@@ -3,6 +3,7 @@ import { PasswordChange } from '@quadhop/contract';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { NewPasswordField, PasswordField, thenGoTo, thenSubmit } from '@/components/forms/personal';
 import { FormScreen } from '@/components/navigation';
 import { Button, Strip } from '@/components/ui';
 import { useDialog } from '@/context/DialogContext';
@@ -10,7 +11,6 @@ import { useSession } from '@/context/SessionContext';
 import { useMe } from '@/hooks/useMe';
 import { useSubmit } from '@/hooks/useSubmit';
 import type { ScreenProps } from '@/navigation/params';
-import { NewPasswordField, PasswordField, thenGoTo, thenSubmit } from '@/screens/auth/fields';
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>) {
   const { t } = useTranslation('account');

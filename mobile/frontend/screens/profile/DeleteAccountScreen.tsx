@@ -3,14 +3,13 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow } from '@/components/cards';
 import { Header, Screen } from '@/components/navigation';
-import { Button, Row, Strip } from '@/components/ui';
+import { Button, FailureStrip, Row } from '@/components/ui';
 import { useDialog } from '@/context/DialogContext';
 import { useSession } from '@/context/SessionContext';
 import { useMe } from '@/hooks/useMe';
 import { useOpenPage } from '@/hooks/useOpenPage';
 import { openTab } from '@/navigation/actions';
 import type { ScreenProps } from '@/navigation/params';
-import { errorMessage } from '@/services/errorMessage';
 
 const EFFECTS = [
   ['removed', 'trash-2'],
@@ -44,7 +43,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
       header={<Header back title={t('deletion.title')} subtitle={email} />}
       footer={
         <>
-          {error && <Strip tone="danger" text={errorMessage(error)} />}
+          <FailureStrip error={error} />
           {isRefusal(error, 'active_orders') && (
             <Row wrap justify="space-evenly">
               <Button

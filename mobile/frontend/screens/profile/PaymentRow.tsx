@@ -6,6 +6,7 @@ import { useApiMutation } from '@/hooks/useApiMutation';
 import { useMe } from '@/hooks/useMe';
 import { useNotSaved } from '@/hooks/useNotSaved';
 import { usePaymentSetup } from '@/hooks/usePaymentSetup';
+import { methodName } from '@/services/words';
 
 /** A payout account can be replaced but not removed: money may still be owed to it. */
 export function PaymentRow({ kind }: { kind: 'card' | 'payout_account' }) {
@@ -16,9 +17,7 @@ export function PaymentRow({ kind }: { kind: 'card' | 'payout_account' }) {
   const setUp = usePaymentSetup(kind);
   const removeCard = useApiMutation('removeCard', { onError });
   const method = kind === 'card' ? me.card : me.payoutAccount;
-  const subtitle = method
-    ? t('payment.method', { brand: method.brand, last4: method.last4 })
-    : t('payment.none');
+  const subtitle = method ? methodName(method) : t('payment.none');
   const busy = setUp.isPending || removeCard.isPending;
 
   async function change() {

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow } from '@/components/cards';
-import { Button, Strip } from '@/components/ui';
+import { Button, FailureStrip, Strip } from '@/components/ui';
 import { useDialog } from '@/context/DialogContext';
 import { useApiMutation } from '@/hooks/useApiMutation';
-import { errorMessage } from '@/services/errorMessage';
 
 /** Blocking stands apart from the report: nobody has to explain it. */
 export function BlockCard({ orderId }: { orderId: string }) {
@@ -28,7 +27,7 @@ export function BlockCard({ orderId }: { orderId: string }) {
   return (
     <Card>
       <ListRow icon="slash" tone="neutral" title={t('report.blockOffer')} subtitle={t('report.blockHint')} />
-      {block.isError && <Strip tone="danger" text={errorMessage(block.error)} />}
+      <FailureStrip error={block.error} />
       <Button small variant="outline" label={t('report.block')} busy={block.isPending} onPress={askToBlock} />
     </Card>
   );

@@ -5,6 +5,7 @@ import { spotLabel, type ChosenSpot } from '@/components/places';
 import { Button } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { formatTime } from '@/services/time';
+import { dotted } from '@/services/words';
 import type { FinishedValues } from './orderRequest';
 
 interface RequestSummaryProps {
@@ -49,7 +50,7 @@ export function RequestSummary({ values, locked, onEdit }: RequestSummaryProps) 
         label={t('checkout.items')}
         value={values.description.trim()}
         lines={2}
-        detail={extras.filter(Boolean).join(' · ')}
+        detail={dotted(...extras)}
       />
     </Card>
   );

@@ -4,7 +4,7 @@ import {
   IF_ABSENT,
   ITEM_SIZES,
   ORDER_TYPES,
-  PARTIES,
+  ORDERER_PARTS,
   type OrderSummary,
   type OrderType,
 } from '@quadhop/contract';
@@ -29,7 +29,7 @@ export const valuesSchema = z.object({
   ifAbsent: z.enum(IF_ABSENT),
   estimate: z.string(),
 
-  ordererIs: z.enum([...PARTIES, 'neither']),
+  ordererIs: z.enum(ORDERER_PARTS),
   senderName: z.string(),
   senderPhone: z.string(),
   recipientName: z.string(),

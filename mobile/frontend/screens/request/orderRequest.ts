@@ -76,7 +76,7 @@ function isAt(spot: Spot, asked: SpotInput): boolean {
 }
 
 /** A repeated key gets the first order back, whatever was edited in between. */
-export function fulfils(order: OrderView, args: Args<'createOrder'>): boolean {
+export function fulfills(order: OrderView, args: Args<'createOrder'>): boolean {
   const request = OrderRequest.parse(args);
   const readyAt = request.readyAt && request.readyAt > order.createdAt ? request.readyAt : null;
   return (

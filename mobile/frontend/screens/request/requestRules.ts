@@ -7,6 +7,7 @@ import {
   LIMITS,
   OrderRequest,
   PARTIES,
+  READY_TOO_FAR,
   TICKET_PHOTO_MISSING,
   type DeliveryArea,
 } from '@quadhop/contract';
@@ -35,8 +36,7 @@ export const requestRules = (area: DeliveryArea) =>
     check('note', OrderRequest.shape.note);
     if (hasItemCost(values.type)) check('estimate', TypedEstimate);
     if (values.type === 'kiosk' && values.photos.length === 0) refuse('photos', TICKET_PHOTO_MISSING);
-    if (values.readyAt && isTooFarAhead(values.readyAt, Date.now()))
-      refuse('readyAt', i18n.t('request:ready.tooFar'));
+    if (values.readyAt && isTooFarAhead(values.readyAt, Date.now())) refuse('readyAt', READY_TOO_FAR);
 
     if (values.type !== 'person_to_person') return;
     for (const party of PARTIES.filter((each) => each !== values.ordererIs)) {

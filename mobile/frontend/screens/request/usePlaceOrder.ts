@@ -6,13 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { useDialog } from '@/context/DialogContext';
 import { useRefresh } from '@/hooks/useApiQuery';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useKeepOrder } from '@/hooks/useKeepOrder';
 import { usePayingCall } from '@/hooks/usePayingCall';
 import { useUploadPhoto } from '@/hooks/useUploadPhoto';
-import { useKeepOrder } from '@/screens/handoff/useKeepOrder';
 import { isFinalRefusal } from '@/services/backend';
 import { haptics } from '@/services/haptics';
 import { newDraft, type Draft } from './draft';
-import { fulfils } from './orderRequest';
+import { fulfills } from './orderRequest';
 import { useDraft } from './useDraft';
 
 /** Sends a draft, and on success shows its order in place of the form and checkout. */
@@ -40,7 +40,7 @@ export function usePlaceOrder(draft: Draft) {
           await change({ unanswered: false });
         throw error;
       });
-      return { order, isEarlier: draft.unanswered && !(isActive(order.status) && fulfils(order, request)) };
+      return { order, isEarlier: draft.unanswered && !(isActive(order.status) && fulfills(order, request)) };
     },
     async onSuccess({ order, isEarlier }) {
       keepOrder(order);

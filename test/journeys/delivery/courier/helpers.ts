@@ -20,7 +20,7 @@ export async function ledgerOf(server: TestServer, order: { id: string }) {
   return server.sandbox.ledger.order(order.id);
 }
 
-/** The strongest colour of the order's photo of this kind. */
+/** The strongest color of the order's photo of this kind. */
 export async function photoColor(
   server: TestServer,
   orderer: TestUser,

@@ -113,7 +113,7 @@ test('jobs sort by nearest, best paid and newest, and rank by detour on my way',
   await expectCards(page, ['Restaurant']);
 });
 
-test('without a position, nearest is measured from the campus centre', async ({ server, open }) => {
+test('without a position, nearest is measured from the campus center', async ({ server, open }) => {
   const { campus, orderer, courier } = await makePair(server);
   await placeOrder(orderer);
   await placeOrder(orderer, { type: 'package', pickup: { placeId: campus.mailRoom.id } });

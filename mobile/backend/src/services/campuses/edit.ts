@@ -7,12 +7,12 @@ import { nameKey } from './values';
 export async function addCampus(fields: CreationAttributes<Campus>): Promise<Campus> {
   const campus = Campus.build({ ...fields, edited: true });
   requirePosition(checkInhabited, centerOf(campus));
-  const neighbours = await Campus.findAll({
+  const neighbors = await Campus.findAll({
     where: { state: fields.state ?? '' },
     attributes: ['id', 'name'],
     raw: true,
   });
-  const twin = neighbours.find(({ name }) => nameKey(name) === nameKey(campus.name));
+  const twin = neighbors.find(({ name }) => nameKey(name) === nameKey(campus.name));
   if (twin) throw new Refusal('invalid', { message: `That campus is already listed, as ${twin.id}` });
   return campus.save();
 }

@@ -30,7 +30,7 @@ export function checkInside(area: DeliveryArea): PositionCheck {
   const checkArea = checkThat(
     (point) => isInsideArea(area, point),
     (point) =>
-      `Outside the delivery area: ${formatDistance(distanceMeters(centerOf(area), point))} from the centre, and the radius is ${area.radiusKm} km`,
+      `Outside the delivery area: ${formatDistance(distanceMeters(centerOf(area), point))} from the center, and the radius is ${area.radiusKm} km`,
   );
   return (point) => checkInhabited(point) ?? checkArea(point);
 }

@@ -65,7 +65,7 @@ export const domainList = read(
       ? domains
       : undefined;
   },
-  (text) => `“${text}” is not a list of e-mail domains, like umd.edu`,
+  (text) => `“${text}” is not a list of email domains, like umd.edu`,
 );
 
 /** The federal directory also separates aliases by commas, slashes and double spaces. */

@@ -5,7 +5,7 @@ import { mentionsOf, redact } from './mentions';
 
 const COLUMN_PREFIX = { sender: 'pickup', recipient: 'drop' } as const;
 
-/** A campus place is public and stays. A private pin moves to the campus's centre. */
+/** A campus place is public and stays. A private pin moves to the campus's center. */
 async function blurEnd(party: Party, orderIds: string[]): Promise<void> {
   const end = COLUMN_PREFIX[party];
   await sql(

@@ -64,7 +64,7 @@ function parseCollege(values: Record<keyof typeof HEADINGS, string>, index: Doma
   const mail = values.domains
     ? { domains: parseOrRefuse(domainList, values.domains), domainsSuggested: false }
     : domainsForSite(values.site, index);
-  if (!mail) throw unusable('No e-mail domain or web address');
+  if (!mail) throw unusable('No email domain or web address');
   return { ...college, ...mail };
 }
 type College = ReturnType<typeof parseCollege>;

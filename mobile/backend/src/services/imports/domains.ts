@@ -12,7 +12,7 @@ function siteOf(webAddress: string): { host: string; isHomePage: boolean } | nul
   return z.regexes.domain.test(host) ? { host, isHomePage: pathname === '/' } : null;
 }
 
-/** E-mail domains by web site. */
+/** Email domains by web site. */
 export type DomainIndex = Map<string, string[]>;
 
 function parseList(bytes: Buffer) {

@@ -11,7 +11,7 @@ interface About {
   amountCents?: number;
 }
 
-/** Puts it in the user's inbox, tells their open app, and queues its e-mail, as their settings allow. */
+/** Puts it in the user's inbox, tells their open app, and queues its email, as their settings allow. */
 export async function notify(
   userId: string,
   kind: NotificationKind,

@@ -5,6 +5,7 @@ import {
   invalidField,
   isTooFarAhead,
   LIMITS,
+  READY_TOO_FAR,
   Refusal,
   totalHold,
   WINDOWS,
@@ -70,8 +71,7 @@ async function planOrder(viewer: Viewer, request: OrderRequest): Promise<Charge>
   if (holdCents !== request.holdCents) throw new Refusal('amount_changed', { amountCents: holdCents });
   const now = new Date();
   const readyAt = request.readyAt ? new Date(request.readyAt) : null;
-  if (readyAt && isTooFarAhead(readyAt, now))
-    throw invalidField('readyAt', 'Choose a ready time within the next 3 hours');
+  if (readyAt && isTooFarAhead(readyAt, now)) throw invalidField('readyAt', READY_TOO_FAR);
   await requireGoodStanding(orderer);
   await requirePhotos(photoIds, orderer.id);
 

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { PhotoField, TextField } from '@/components/forms';
-import { Button, Sheet, Strip } from '@/components/ui';
+import { Button, FailureStrip, Sheet } from '@/components/ui';
 import { useOnline } from '@/hooks/useOnline';
-import { errorMessage } from '@/services/errorMessage';
 import type { CostEntry } from '../hooks/useCostEntry';
 
 interface OnePhotoProps {
@@ -67,7 +66,7 @@ export function CostSheet({ title, hint, action, entry, sending, onSend, onClose
     >
       <CostField entry={entry} hint={hint} />
       <ReceiptField entry={entry} />
-      {sending.error && <Strip tone="danger" text={errorMessage(sending.error)} />}
+      <FailureStrip error={sending.error} />
     </Sheet>
   );
 }

@@ -3,12 +3,11 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chips } from '@/components/forms';
-import { Button, Sheet, Strip } from '@/components/ui';
+import { Button, FailureStrip, Sheet, Strip } from '@/components/ui';
 import { useKeyedMutation } from '@/hooks/useApiMutation';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useOnline } from '@/hooks/useOnline';
 import { openTab } from '@/navigation/actions';
-import { errorMessage } from '@/services/errorMessage';
 import { haptics } from '@/services/haptics';
 import { dropJob } from '@/services/jobs/cache';
 import { useJobQueue } from '../hooks/useJobQueue';
@@ -67,7 +66,7 @@ export function GiveBack({ job: { id, type }, disabled }: { job: JobView; disabl
           error={tried && !reason ? t('giveBack.whyMissing') : undefined}
         />
         <Strip tone="warning" text={t('giveBack.pause', { max: LIMITS.giveBacksPerDay })} />
-        {giveBack.error && <Strip tone="danger" text={errorMessage(giveBack.error)} />}
+        <FailureStrip error={giveBack.error} />
       </Sheet>
     </>
   );

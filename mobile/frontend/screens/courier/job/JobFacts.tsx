@@ -1,13 +1,13 @@
 import { formatCents, type AttachmentView, type JobView } from '@quadhop/contract';
 import { useTranslation } from 'react-i18next';
 import { Card, InfoRow } from '@/components/cards';
-import { MapView } from '@/components/map';
+import { TripMap } from '@/components/order';
 import { spotLabel } from '@/components/places';
 import { Photo, Row } from '@/components/ui';
 import { orderTypeIcons } from '@/constants/orderTypes';
+import { dotted } from '@/services/words';
 import { END_ICONS, ordererName } from '../ends';
 import { useJobPhoto } from '../hooks/useJobPhoto';
-import { dotted } from '../words';
 
 interface FactsProps {
   job: JobView;
@@ -48,14 +48,9 @@ export function Items({ job, atPickup = false }: FactsProps) {
 export function Trip({ job, atPickup }: FactsProps) {
   const { t } = useTranslation('courier');
   const { dropoff, tipCents } = job;
-  const pins = (['pickup', 'dropoff'] as const).map((kind) => ({
-    ...job[kind],
-    kind,
-    label: job[kind].name,
-  }));
   return (
     <>
-      <MapView line pins={pins} />
+      <TripMap order={job} />
       <Card>
         {atPickup && (
           <InfoRow

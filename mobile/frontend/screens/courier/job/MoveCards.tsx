@@ -7,8 +7,8 @@ import { useKeptPhoto } from '@/hooks/useKeptPhoto';
 import { useStored } from '@/hooks/useStored';
 import { MOVES, type HeldJob, type Move } from '@/services/jobs/moves';
 import { formatTime } from '@/services/time';
+import { dotted } from '@/services/words';
 import { useJobQueue } from '../hooks/useJobQueue';
-import { dotted } from '../words';
 
 /** A tap that the server does not have, with its time and photo. */
 export function MoveRow({ move, failed }: { move: Move; failed?: boolean }) {

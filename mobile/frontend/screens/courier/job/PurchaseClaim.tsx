@@ -1,4 +1,4 @@
-import type { EndedJob } from '@quadhop/contract';
+import { formatSpan, WINDOWS, type EndedJob } from '@quadhop/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -59,7 +59,10 @@ export function PurchaseClaim({ job: { id, claim } }: { job: EndedJob }) {
   if (claim !== 'possible') return <Strip tone={CLAIM_TONES[claim]} text={t(`claim.about.${claim}`)} />;
   return (
     <Card>
-      <SectionTitle title={t('claim.ask')} hint={t('claim.askHint')} />
+      <SectionTitle
+        title={t('claim.ask')}
+        hint={t('claim.askHint', { span: formatSpan(WINDOWS.purchaseClaim) })}
+      />
       <Button
         small
         variant="outline"

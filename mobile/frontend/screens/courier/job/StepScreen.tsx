@@ -9,11 +9,11 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { haptics } from '@/services/haptics';
 import type { HeldJob } from '@/services/jobs/moves';
 import { formatTime } from '@/services/time';
+import { dotted } from '@/services/words';
 import { ordererName, taskAt, type End } from '../ends';
 import { useMyJobs } from '../hooks/useMyJobs';
 import { useStops } from '../hooks/useStops';
 import type { TapFields } from '../hooks/useTap';
-import { dotted } from '../words';
 import { StopCard } from './StopCard';
 
 export interface StepProps {

@@ -7,17 +7,14 @@ import { useDevice } from '@/context/DeviceContext';
 import { useDialog } from '@/context/DialogContext';
 import { PresenceStrip } from '@/screens/handoff/PresenceStrip';
 import { formatTime } from '@/services/time';
+import { dotted, ratingOf } from '@/services/words';
 import { END_ICONS, type End } from '../ends';
-import { dotted } from '../words';
 
 export function StopCard({ job, end: { kind, party, spot, name, phone } }: { job: JobView; end: End }) {
-  const { t } = useTranslation(['courier', 'order']);
+  const { t } = useTranslation('courier');
   const { apps } = useDevice();
   const dialog = useDialog();
   const orderer = job.type === 'person_to_person' ? null : job.orderer;
-  const rating = orderer?.ratingCount
-    ? t('order:courier.stars', { average: orderer.ratingAvg.toFixed(1) })
-    : t('order:courier.new');
   const orShow = (message: string) => () => dialog.error({ title: t('job.noApp'), message });
 
   return (
@@ -39,7 +36,7 @@ export function StopCard({ job, end: { kind, party, spot, name, phone } }: { job
         <InfoRow
           icon="user"
           label={t(`job.person.${orderer ? 'orderer' : party}`)}
-          value={orderer ? dotted(name, rating) : (job[`${party}Name`] ?? name)}
+          value={orderer ? dotted(name, ratingOf(orderer)) : (job[`${party}Name`] ?? name)}
           lines={1}
           trailing={
             <Row gap="sm">

@@ -5,8 +5,8 @@ import { Badge } from '@/components/ui';
 import { orderTypeIcons } from '@/constants/orderTypes';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { formatAgo } from '@/services/time';
+import { dotted } from '@/services/words';
 import { CLAIM_TONES } from '../job/PurchaseClaim';
-import { dotted } from '../words';
 
 export function EndedCard({ job, now }: { job: EndedJob; now: number }) {
   const { t } = useTranslation('courier');

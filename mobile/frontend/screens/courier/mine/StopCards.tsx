@@ -11,10 +11,10 @@ import { useTheme } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { PresenceStrip } from '@/screens/handoff/PresenceStrip';
 import { formatTime } from '@/services/time';
+import { dotted } from '@/services/words';
 import { END_ICONS, taskAt } from '../ends';
 import { useJobPhoto } from '../hooks/useJobPhoto';
 import type { Stop } from '../hooks/useStops';
-import { dotted } from '../words';
 
 function StopNumber({ number }: { number: number }) {
   const { colors, tones } = useTheme();

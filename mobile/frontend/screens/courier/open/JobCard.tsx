@@ -5,8 +5,8 @@ import { Card, InfoRow, ListRow } from '@/components/cards';
 import { Badge, Button, Column, Row, Text } from '@/components/ui';
 import { orderTypeIcons } from '@/constants/orderTypes';
 import { formatTime } from '@/services/time';
+import { dotted } from '@/services/words';
 import { END_ICONS } from '../ends';
-import { dotted } from '../words';
 
 const ON_YOUR_WAY_MINUTES = 5;
 /** Longer names get a line each. */

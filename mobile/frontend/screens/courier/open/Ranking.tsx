@@ -61,7 +61,7 @@ export function Ranking({ open: { headingTo, headTo, sort, sortBy, position } }:
         <Strip
           tone="neutral"
           icon="crosshair"
-          text={t('open.fromCentre')}
+          text={t('open.fromCenter')}
           trailing={
             <Button variant="text" label={t('open.locate')} busy={position.locating} onPress={locate} />
           }

@@ -3,6 +3,7 @@ import { Card, CheckRow, ListRow } from '@/components/cards';
 import { Button } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
 import { usePaymentSetup } from '@/hooks/usePaymentSetup';
+import { methodName } from '@/services/words';
 import { StepScreen, type StepProps } from './StepScreen';
 
 export function PayoutStep({ onDone }: StepProps) {
@@ -23,7 +24,7 @@ export function PayoutStep({ onDone }: StepProps) {
     >
       {me.payoutAccount && (
         <Card>
-          <CheckRow state="done" title={t('payout.account', me.payoutAccount)} />
+          <CheckRow state="done" title={methodName(me.payoutAccount)} />
           <Button
             small
             variant="outline"

@@ -5,6 +5,7 @@ import { Strip } from '@/components/ui';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useMe } from '@/hooks/useMe';
 import { haptics } from '@/services/haptics';
+import { methodName } from '@/services/words';
 import type { Step } from './progress';
 import { StepScreen } from './StepScreen';
 
@@ -48,7 +49,7 @@ export function ReviewStep({ onEdit, onClose }: { onEdit(step: Step): void; onCl
         <InfoRow
           icon="credit-card"
           label={t('checklist.payout')}
-          value={me.payoutAccount && t('payout.account', me.payoutAccount)}
+          value={me.payoutAccount && methodName(me.payoutAccount)}
           placeholder={t('checklist.toDo')}
           onPress={() => onEdit('payout')}
         />

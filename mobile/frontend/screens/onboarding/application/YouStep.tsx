@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/cards';
+import { NameField, PhoneField } from '@/components/forms/personal';
 import { useApiMutation } from '@/hooks/useApiMutation';
-import { NameField, PhoneField } from '@/screens/auth/fields';
+import { personalValues, type usePersonalForm } from '@/hooks/usePersonalForm';
 import { ProfilePhotoField } from '@/screens/profile/ProfilePhotoField';
-import { personalValues, type usePersonalForm } from './forms';
 import { StepScreen, type StepProps } from './StepScreen';
 
 export function YouStep({ form, onDone }: StepProps & { form: ReturnType<typeof usePersonalForm> }) {

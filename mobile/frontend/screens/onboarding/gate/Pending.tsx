@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, Strip } from '@/components/ui';
+import { Button, EmptyState, FailureStrip } from '@/components/ui';
 import { useDialog } from '@/context/DialogContext';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { errorMessage } from '@/services/errorMessage';
 import { Checklist } from './Checklist';
 import { GateScreen } from './GateScreen';
 
@@ -29,7 +28,7 @@ export function Pending() {
       <EmptyState hero icon="clock" title={t('title')} message={t('message')} />
       <Checklist />
       <Button variant="outline" label={t('edit')} onPress={() => navigation.navigate('CourierApplication')} />
-      {withdrawing.error && <Strip tone="danger" text={errorMessage(withdrawing.error)} />}
+      <FailureStrip error={withdrawing.error} />
       <Button variant="dangerText" label={t('withdraw')} busy={withdrawing.isPending} onPress={withdraw} />
     </GateScreen>
   );

@@ -1,4 +1,4 @@
-import { after, hasPassed, MINUTE, WINDOWS } from '@quadhop/contract';
+import { after, formatSpan, hasPassed, MINUTE, WINDOWS } from '@quadhop/contract';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -47,7 +47,11 @@ export function ReadyTimeField({ form }: { form: RequestForm }) {
         error={fieldState.error?.message}
       />
       {!!readyAt && !fieldState.error && hasPassed(expiresAt, readyAt) && (
-        <Strip tone="warning" icon="clock" text={t('ready.afterExpiry', { time: formatTime(expiresAt) })} />
+        <Strip
+          tone="warning"
+          icon="clock"
+          text={t('ready.afterExpiry', { span: formatSpan(WINDOWS.openOrder), time: formatTime(expiresAt) })}
+        />
       )}
       <TimePicker
         visible={!!offered}

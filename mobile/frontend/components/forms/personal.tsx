@@ -2,8 +2,8 @@ import { LIMITS } from '@quadhop/contract';
 import type { ComponentProps } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormCheckbox, FormField } from '@/components/forms';
 import { useOpenPage } from '@/hooks/useOpenPage';
+import { FormCheckbox, FormField } from './bindings';
 
 // Each kind of personal detail, with its label, keyboard and autofill hint.
 
