@@ -1,16 +1,9 @@
-import type { Locator, Page, Route } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { jpeg } from '../support';
 
 export const goOffline = (page: Page) => page.context().setOffline(true);
 
 export const goOnline = (page: Page) => page.context().setOffline(false);
-
-/** The phone keeps its network, but the server answers none of its requests. Gives the way back. */
-export async function blockApi(page: Page, server: { url: string }) {
-  const abort = (route: Route) => route.abort();
-  await page.route(`${server.url}/**`, abort);
-  return () => page.unroute(`${server.url}/**`, abort);
-}
 
 /** Closes and reopens the app, online or not. */
 export async function restart(page: Page) {

@@ -75,7 +75,7 @@ test.each([
   'an account’s %s stop at %i, which hinders neither its reads, nor others, nor later ones',
   async (name, most, span, act) => {
     const { orderer, courier } = await makePair(server);
-    await rateLimiter(name, ALLOWANCES[name]).set(orderer.id, most - 1, ALLOWANCES[name].duration);
+    await rateLimiter(name).set(orderer.id, most - 1, ALLOWANCES[name].duration);
     expect(await answerTo(act(orderer))).toBe('ok');
     expect(await answerTo(act(orderer))).toBe('rate_limited');
 

@@ -3,8 +3,6 @@ import { accept, BETWEEN_FRIENDS, deliver, key, pickUp, placeOrder } from './ord
 import { makePair } from './people';
 import type { TestServer } from './server';
 
-export const wrongFor = (code: string, by = 1) => String((Number(code) + by) % 10_000).padStart(4, '0');
-
 /** Sam has Riley carry Jordan's charger to Alex, with codes, as far as `status`. */
 export async function favorAt(
   status: 'open' | 'accepted' | 'picked_up' | 'delivered',

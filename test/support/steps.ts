@@ -14,6 +14,10 @@ export const answerTo = (call: Promise<unknown>) =>
     (error: unknown) => (isRefusal(error) ? error.code : Promise.reject(error)),
   );
 
+/** Another code of the same length. */
+export const wrongFor = (code: string, by = 1) =>
+  String((Number(code) + by) % 10 ** code.length).padStart(code.length, '0');
+
 export const times = <T>(count: number, make: (index: number) => Promise<T>) =>
   Promise.all(Array.from({ length: count }, (_, index) => make(index)));
 

@@ -44,8 +44,6 @@ const Settings = DatabaseSettings.extend({
 });
 export type Settings = z.output<typeof Settings>;
 
-export class SettingsError extends Error {}
-
 type Environment = Record<string, string | undefined>;
 
 function read<S extends z.ZodType>(schema: S, environment: Environment): z.output<S> {
@@ -56,10 +54,10 @@ function read<S extends z.ZodType>(schema: S, environment: Environment): z.outpu
     const name = String(path[0]);
     return `${name} ${name in given ? message : 'is not set'}`;
   });
-  throw new SettingsError(problems.join('\n'));
+  throw new Error(problems.join('\n'));
 }
 
-/** Throws a `SettingsError` that names each missing or bad setting. */
+/** Throws an error that names each missing or bad setting. */
 export const readSettings = (environment: Environment): Settings => read(Settings, environment);
 
 export const readDatabaseUrl = (environment: Environment): string =>

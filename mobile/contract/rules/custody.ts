@@ -1,9 +1,8 @@
 import type { EventView } from '../schemas/order';
-import { estimateTimes } from './eta';
+import { estimateTimes, hasWaited, waitEnd } from './eta';
 import { mayComeBack } from './handoff';
-import { WINDOWS } from './limits';
 import type { GiveBackReason, IfAbsent, OrderStatus, Outcome } from './status';
-import { after, hasPassed, type Instant } from './time';
+import { type Instant } from './time';
 
 interface Carried {
   status: OrderStatus;
@@ -50,14 +49,12 @@ export interface Custody {
   steps: CustodyStep[];
 }
 
-const endOfWait = (order: Carried) => after(order.waitingSince ?? 0, WINDOWS.nobodyThere);
-
 function stageOf(order: Carried, now: Instant): CustodyStage {
   if (order.status === 'open') return order.pausedFor ? 'paused' : 'finding';
   if (order.status === 'accepted') return 'collecting';
   if (order.status !== 'picked_up') return endingOf(order);
   if (order.waitingSince === null) return 'carrying';
-  return mayComeBack(order) && hasPassed(endOfWait(order), now) ? 'returning' : 'waiting';
+  return mayComeBack(order) && hasWaited(order, now) ? 'returning' : 'waiting';
 }
 
 function endingOf(order: Carried): Ending {
@@ -107,7 +104,7 @@ function comingSteps(order: Carried, stage: CustodyStage, now: Instant): Custody
     case 'carrying':
       return [dropoff];
     case 'waiting':
-      return [{ kind: `wait_then_${order.ifAbsent}`, state: 'current', at: endOfWait(order) }];
+      return [{ kind: `wait_then_${order.ifAbsent}`, state: 'current', at: waitEnd(order) }];
     case 'returning':
       return [{ kind: 'to_return', state: 'current', at: null }];
     default:

@@ -1,6 +1,6 @@
 import { MINUTE, WINDOWS } from './limits';
 import { isHeld, type OrderStatus } from './status';
-import { formatSpan, toMillis, type Instant } from './time';
+import { after, formatSpan, hasPassed, toMillis, type Instant } from './time';
 
 const WALKING_METERS_PER_MINUTE = 80;
 /** Couriers are not tracked, so their walk to the pickup is assumed. */
@@ -32,3 +32,12 @@ export const isTooFarAhead = (readyAt: Instant, now: Instant): boolean =>
   toMillis(readyAt) - toMillis(now) > WINDOWS.readyAhead;
 
 export const READY_TOO_FAR = `Choose a ready time within the next ${formatSpan(WINDOWS.readyAhead)}`;
+
+/** When the courier need wait no longer at the drop-off. Null unless they found nobody there. */
+export const waitEnd = ({ waitingSince }: { waitingSince: Instant | null }): Date | null =>
+  waitingSince === null ? null : after(waitingSince, WINDOWS.nobodyThere);
+
+export function hasWaited(order: { waitingSince: Instant | null }, now: Instant): boolean {
+  const end = waitEnd(order);
+  return end !== null && hasPassed(end, now);
+}

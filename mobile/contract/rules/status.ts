@@ -4,7 +4,8 @@ export type OrderType = (typeof ORDER_TYPES)[number];
 export const ORDER_STATUSES = ['open', 'accepted', 'picked_up', 'delivered', 'cancelled', 'expired'] as const;
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
 
-export type Actor = 'orderer' | 'courier' | 'operator' | 'system';
+export const ACTORS = ['orderer', 'courier', 'operator', 'system'] as const;
+export type Actor = (typeof ACTORS)[number];
 
 const MOVES: Record<OrderStatus, Partial<Record<OrderStatus, Actor[]>>> = {
   open: { accepted: ['courier'], cancelled: ['orderer', 'operator'], expired: ['system'] },
@@ -22,12 +23,9 @@ const MOVES: Record<OrderStatus, Partial<Record<OrderStatus, Actor[]>>> = {
 export const canMove = (from: OrderStatus, to: OrderStatus, actor: Actor): boolean =>
   MOVES[from][to]?.includes(actor) ?? false;
 
-/** These count against a courier's capacity. */
-export const HELD_STATUSES: OrderStatus[] = ['accepted', 'picked_up'];
-export const ACTIVE_STATUSES: OrderStatus[] = ['open', ...HELD_STATUSES];
-
-export const isHeld = (status: OrderStatus): boolean => HELD_STATUSES.includes(status);
-export const isActive = (status: OrderStatus): boolean => ACTIVE_STATUSES.includes(status);
+/** Such an order counts against its courier's capacity. */
+export const isHeld = (status: OrderStatus): boolean => status === 'accepted' || status === 'picked_up';
+export const isActive = (status: OrderStatus): boolean => status === 'open' || isHeld(status);
 
 export const hasItemCost = (type: OrderType): boolean => type !== 'kiosk' && type !== 'person_to_person';
 

@@ -1,4 +1,4 @@
-import { HOUR, MINUTE } from './limits';
+import { DAY, HOUR, MINUTE } from './limits';
 
 /** A moment as the server (Date), the wire (ISO text) or a clock (milliseconds) holds it. */
 export type Instant = Date | string | number;
@@ -13,8 +13,9 @@ export const hasPassed = (deadline: Instant, now: Instant): boolean => toMillis(
 export const minutesUntil = (deadline: Instant, now: Instant): number =>
   Math.max(0, Math.ceil((toMillis(deadline) - toMillis(now)) / MINUTE));
 
-/** One of `WINDOWS` in a sentence: "45 minutes", "an hour", "24 hours". */
+/** One of `WINDOWS` in a sentence: "45 minutes", "an hour", "24 hours", "30 days". */
 export function formatSpan(span: number): string {
   if (span === HOUR) return 'an hour';
+  if (span > DAY && span % DAY === 0) return `${span / DAY} days`;
   return span % HOUR === 0 ? `${span / HOUR} hours` : `${span / MINUTE} minutes`;
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { ITEM_SIZES, NO_CODE_REASONS, ORDERER_PARTS, PARTIES } from '../rules/handoff';
 import { COST_ANSWERS } from '../rules/settlement';
-import { GIVE_BACK_REASONS, IF_ABSENT, ORDER_STATUSES, ORDER_TYPES, OUTCOMES } from '../rules/status';
+import { ACTORS, GIVE_BACK_REASONS, IF_ABSENT, ORDER_STATUSES, ORDER_TYPES, OUTCOMES } from '../rules/status';
 import { field } from './fields';
 
 const { id, instant } = field;
@@ -75,7 +75,7 @@ export type EventDetails = z.infer<typeof EventDetails>;
 
 export const EventView = EventDetails.extend({
   kind: z.enum(EVENT_KINDS),
-  actor: z.enum(['orderer', 'courier', 'operator', 'system']),
+  actor: z.enum(ACTORS),
   /** For a move that waited offline, when it was tapped. */
   at: instant,
 });

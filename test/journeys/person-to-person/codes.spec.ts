@@ -1,7 +1,8 @@
 import { expect, goOffline, goOnline, shot, test } from '../../browser';
 import { markDelivered, markPickedUp, tapDelivered, tapPickedUp } from '../../browser/courier';
 import { alert, button, card, choice, textbox } from '../../browser/orderer';
-import { favorAt, wrongFor } from '../../support/handoffs';
+import { favorAt } from '../../support/handoffs';
+import { wrongFor } from '../../support/steps';
 import { custody, openBoth, openLink, shotAt } from './steps';
 
 test('a wrong code is corrected, and after five the courier goes on with a reason', async ({

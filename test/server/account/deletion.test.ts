@@ -19,28 +19,19 @@ import {
   uploadPhoto,
 } from '../../support';
 import { makeApplicant } from '../../support/applicants';
+import { answerTo, sendMessage, wrongFor } from '../../support/steps';
 import { useServer } from '../../support/useServer';
-import {
-  changeEmail,
-  findInDatabase,
-  mailedCode,
-  newAddress,
-  otherThan,
-  outcome,
-  PASSWORD,
-  signUp,
-} from './helpers';
+import { changeEmail, findInDatabase, mailedCode, newAddress, PASSWORD, signUp } from './helpers';
 
 const server = useServer();
 const rowOf = ({ id }) => User.findByPk(id, { raw: true });
 const marksOf = async ({ id }) => (await sql('SELECT 1 FROM address_marks WHERE user_id = $1', id)).length;
-const say = (person, order, body) => person.call('sendMessage', { id: order.id, key: key(), body });
 
 test('an active order blocks it, for the orderer and the courier, until it ends', async () => {
   const { orderer, courier } = await makePair(server);
-  const both = () => Promise.all([orderer, courier].map((person) => outcome(person.call('deleteMe'))));
+  const both = () => Promise.all([orderer, courier].map((person) => answerTo(person.call('deleteMe'))));
   const order = await placeOrder(orderer);
-  expect(await outcome(orderer.call('deleteMe'))).toBe('active_orders');
+  expect(await answerTo(orderer.call('deleteMe'))).toBe('active_orders');
   for (const move of [accept, pickUp]) {
     await move(courier, order);
     expect(await both()).toEqual(['active_orders', 'active_orders']);
@@ -60,7 +51,7 @@ test('of a deletion and a checkout or an accept at the same moment, exactly one 
     [orderer, () => placeOrder(orderer, { holdCents: 400 })],
     [courier, () => accept(courier, order)],
   ]) {
-    const outcomes = await Promise.all([act(), person.call('deleteMe')].map(outcome));
+    const outcomes = await Promise.all([act(), person.call('deleteMe')].map(answerTo));
     expect([
       ['ok', 'active_orders'],
       ['signed_out', 'ok'],
@@ -104,8 +95,8 @@ test('no table keeps a trace of the person, and everyone else’s history and to
     photoIds: [await uploadPhoto(zephyrine)],
     tipCents: 200,
   });
-  await say(zephyrine, placed, 'I am in Attic 9Z');
-  await say(riley, placed, 'Coming, Zephyrine');
+  await sendMessage(zephyrine, placed, 'I am in Attic 9Z');
+  await sendMessage(riley, placed, 'Coming, Zephyrine');
   await deliver(riley, placed);
   await riley.call('rateOrder', { id: placed.id, stars: 2, comment: 'Zephyrine was late' });
   await riley.call('sendReport', {
@@ -119,7 +110,7 @@ test('no table keeps a trace of the person, and everyone else’s history and to
   await call('cancelOrder', { id: dropped.id, key: key(), chargeCents: 0, reason: 'Left Wren Lane' });
 
   const carried = await orderAt('picked_up', sam, zephyrine, { tipCents: 100 });
-  await say(zephyrine, carried, 'Call me on 301-555-0197');
+  await sendMessage(zephyrine, carried, 'Call me on 301-555-0197');
   await deliver(zephyrine, carried);
   await sam.call('rateOrder', { id: carried.id, stars: 5, comment: 'Thanks, Zephyrine' });
 
@@ -142,7 +133,7 @@ test('no table keeps a trace of the person, and everyone else’s history and to
   await server.call('requestCode', { email });
   await server.drain();
   await call('requestEmailChange', { email: 'zq-unique@example.com' });
-  await outcome(server.call('signIn', { email, password: 'a guess' }));
+  await answerTo(server.call('signIn', { email, password: 'a guess' }));
 
   const { studentIdSealed, studentIdDigest, passwordHash } = await rowOf(zephyrine);
   const traces = [
@@ -246,7 +237,7 @@ test('the link of a friend who has deleted their account cannot be replaced', as
   const { campus, orderer, courier } = await makePair(server);
   const { id } = await orderAt('delivered', orderer, courier, { ...BETWEEN_FRIENDS, useCodes: false });
   await (await makeUser(server, campus, { phone: BETWEEN_FRIENDS.senderPhone })).call('deleteMe');
-  expect(await outcome(orderer.call('replaceLink', { id, key: key(), party: 'sender' }))).toBe('not_found');
+  expect(await answerTo(orderer.call('replaceLink', { id, key: key(), party: 'sender' }))).toBe('not_found');
 });
 
 describe('payment tokens', () => {
@@ -342,17 +333,17 @@ describe('signing up again', () => {
       kind: 'card',
       token: server.sandbox.issueToken({ kind: 'card', customer: id }),
     });
-    expect(await outcome(placeOrder({ campus, call }))).toBe('debt_owed');
+    expect(await answerTo(placeOrder({ campus, call }))).toBe('debt_owed');
     await call('payDebt', { id: me.debts[0].id, key: key() });
     await server.drain();
-    expect(await outcome(placeOrder({ campus, call }))).toBe('ok');
+    expect(await answerTo(placeOrder({ campus, call }))).toBe('ok');
     expect([(await rowOf(orderer)).card, await marksOf(orderer)]).toEqual([null, 0]);
   });
 
   test('sheds none by changing address first, with or without deleting', async () => {
     const { orderer } = await makeDebtor();
     await changeEmail(server, orderer, newAddress());
-    expect(await outcome(signUp(server, orderer.email))).toBe('email_taken');
+    expect(await answerTo(signUp(server, orderer.email))).toBe('email_taken');
 
     await orderer.call('deleteMe');
     const me = await changeEmail(server, await signUp(server), orderer.email);
@@ -425,12 +416,12 @@ describe('on the web', () => {
     await post({ email });
     const code = await mailedCode(server, email);
 
-    expect(await outcome(server.call('verifyCode', { email, code }))).toBe('wrong_code');
-    expect(await post({ email, code: otherThan(code) })).toMatch(/^400 .*That code is not right/s);
+    expect(await answerTo(server.call('verifyCode', { email, code }))).toBe('wrong_code');
+    expect(await post({ email, code: wrongFor(code) })).toMatch(/^400 .*That code is not right/s);
     expect(await post({ email, code })).toMatch(/^409 .*Finish or cancel your active orders/s);
     await call('cancelOrder', { id: order.id, key: key(), chargeCents: 0 });
     expect(await post({ email, code })).toMatch(/^200 .*Your account has been deleted/s);
-    expect(await outcome(call('getMe'))).toBe('signed_out');
+    expect(await answerTo(call('getMe'))).toBe('signed_out');
   });
 
   test('the page reads the same without an account, and typed text stays text', async () => {

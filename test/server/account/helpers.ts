@@ -7,8 +7,6 @@ export const PASSWORD = 'correct horse battery';
 
 export const newAddress = (domain = 'example.com') => `maya-${randomUUID().slice(0, 8)}@${domain}`;
 
-export const otherThan = (code, by = 1) => String((Number(code) + by) % 1e6).padStart(6, '0');
-
 export async function mailedCode(server, email) {
   await server.drain();
   return (await server.inbox.waitFor(email, /^\d{6}\b/)).match[0];
@@ -30,13 +28,6 @@ export async function changeEmail(server, person, email) {
   await person.call('requestEmailChange', { email });
   return person.call('confirmEmailChange', { email, code: await mailedCode(server, email) });
 }
-
-/** `ok`, or the code of the refusal. */
-export const outcome = (call) =>
-  call.then(
-    () => 'ok',
-    (error) => error.code,
-  );
 
 /** Searches every row of every table, the job queue's too, and gives `table: text` for each find. */
 export async function findInDatabase(texts) {

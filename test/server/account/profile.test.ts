@@ -2,17 +2,9 @@ import { LIMITS } from '@quadhop/contract';
 import { describe, expect, test } from 'vitest';
 import { SavedLocation, sql } from '../../../mobile/backend/src/models';
 import { key, makePair, north, orderAt, placeOrder, uploadPhoto } from '../../support';
+import { answerTo, wrongFor } from '../../support/steps';
 import { useServer } from '../../support/useServer';
-import {
-  askForCode,
-  changeEmail,
-  mailedCode,
-  newAddress,
-  otherThan,
-  outcome,
-  PASSWORD,
-  signUp,
-} from './helpers';
+import { askForCode, changeEmail, mailedCode, newAddress, PASSWORD, signUp } from './helpers';
 
 const server = useServer();
 
@@ -25,7 +17,7 @@ test('a phone is stored in E.164 however it is typed, and a bad one changes noth
   ]) {
     expect(await call('updateMe', { phone: typed })).toMatchObject({ phone, name: 'Maya Okafor' });
   }
-  expect(await outcome(call('updateMe', { name: 'Other', phone: '555' }))).toBe('invalid');
+  expect(await answerTo(call('updateMe', { name: 'Other', phone: '555' }))).toBe('invalid');
   expect(await call('updateMe', { courierStatus: 'approved' })).toMatchObject({
     name: 'Maya Okafor',
     courierStatus: 'none',
@@ -36,7 +28,7 @@ test('a portrait must be one’s own upload, and a replaced one is deleted unles
   const { orderer, courier } = await makePair(server);
   const [first, onOrder] = [await uploadPhoto(orderer), await uploadPhoto(orderer)];
   await placeOrder(orderer, { photoIds: [onOrder] });
-  expect(await outcome(courier.call('updateMe', { photoId: first }))).toBe('photo_missing');
+  expect(await answerTo(courier.call('updateMe', { photoId: first }))).toBe('photo_missing');
   for (const photoId of [first, onOrder])
     expect((await orderer.call('updateMe', { photoId })).photoUrl).toContain(photoId);
   expect((await orderer.call('updateMe', { photoId: null })).photoUrl).toBeNull();
@@ -46,13 +38,13 @@ test('a portrait must be one’s own upload, and a replaced one is deleted unles
 test('someone signed in who forgot their password changes it by code', async () => {
   const { email, call } = await signUp(server, newAddress(), PASSWORD);
   const code = await askForCode(server, email);
-  const change = (typed) => outcome(call('changePassword', { code: typed, password: 'a brand new one' }));
-  expect([await change(otherThan(code)), await change(code), await change(code)]).toEqual([
+  const change = (typed) => answerTo(call('changePassword', { code: typed, password: 'a brand new one' }));
+  expect([await change(wrongFor(code)), await change(code), await change(code)]).toEqual([
     'wrong_code',
     'ok',
     'wrong_code',
   ]);
-  expect(await outcome(server.call('signIn', { email, password: 'a brand new one' }))).toBe('ok');
+  expect(await answerTo(server.call('signIn', { email, password: 'a brand new one' }))).toBe('ok');
 });
 
 describe('a change of address', () => {
@@ -62,25 +54,25 @@ describe('a change of address', () => {
     await maya.call('requestEmailChange', { email });
     const code = await mailedCode(server, email);
     expect((await maya.call('getMe')).email).toBe(maya.email);
-    expect(await outcome(other.call('confirmEmailChange', { email, code }))).toBe('wrong_code');
+    expect(await answerTo(other.call('confirmEmailChange', { email, code }))).toBe('wrong_code');
 
     expect((await maya.call('confirmEmailChange', { email, code })).email).toBe(email);
-    expect(await outcome(server.call('signIn', { email, password: PASSWORD }))).toBe('ok');
-    expect(await outcome(server.call('signIn', { email: maya.email, password: PASSWORD }))).toBe(
+    expect(await answerTo(server.call('signIn', { email, password: PASSWORD }))).toBe('ok');
+    expect(await answerTo(server.call('signIn', { email: maya.email, password: PASSWORD }))).toBe(
       'wrong_credentials',
     );
   });
 
   test('tells that an address is taken only once it is proven', async () => {
     const [maya, { email }] = [await signUp(server), await signUp(server)];
-    expect(await outcome(maya.call('requestEmailChange', { email }))).toBe('ok');
+    expect(await answerTo(maya.call('requestEmailChange', { email }))).toBe('ok');
     const code = await mailedCode(server, email);
-    expect(await outcome(maya.call('confirmEmailChange', { email, code }))).toBe('email_taken');
+    expect(await answerTo(maya.call('confirmEmailChange', { email, code }))).toBe('email_taken');
   });
 
   test('cannot mail any number of strangers', async () => {
     const { call } = await signUp(server);
-    const ask = () => outcome(call('requestEmailChange', { email: newAddress() }));
+    const ask = () => answerTo(call('requestEmailChange', { email: newAddress() }));
     for (let sent = 0; sent < LIMITS.codeMailsPerHour; sent++) expect(await ask()).toBe('ok');
     expect(await ask()).toBe('rate_limited');
   });
@@ -92,7 +84,7 @@ describe('a change of address', () => {
       campus: { id: campus.id },
       courierStatus: 'approved',
     });
-    expect(await outcome(changeEmail(server, courier, newAddress()))).toBe('active_orders');
+    expect(await answerTo(changeEmail(server, courier, newAddress()))).toBe('active_orders');
 
     await orderer.call('cancelOrder', { id: order.id, key: key(), chargeCents: 200 });
     expect(await changeEmail(server, courier, newAddress())).toMatchObject({
@@ -129,14 +121,14 @@ describe('a saved location', () => {
     await SavedLocation.bulkCreate(
       Array.from({ length: LIMITS.savedLocations - 1 }, () => ({ ...dorm(), userId: orderer.id })),
     );
-    expect(await outcome(orderer.call('saveLocation', dorm()))).toBe('limit_reached');
-    expect(await outcome(orderer.call('saveLocation', atTheEdge))).toBe('ok');
+    expect(await answerTo(orderer.call('saveLocation', dorm()))).toBe('limit_reached');
+    expect(await answerTo(orderer.call('saveLocation', atTheEdge))).toBe('ok');
   });
 
   test('is nobody else’s to read, edit or delete', async () => {
     const { orderer, courier } = await makePair(server);
     const location = await orderer.call('saveLocation', dorm());
-    expect(await outcome(courier.call('saveLocation', { ...location, label: 'Mine' }))).toBe('not_found');
+    expect(await answerTo(courier.call('saveLocation', { ...location, label: 'Mine' }))).toBe('not_found');
     await courier.call('deleteLocation', { id: location.id });
     expect([await courier.call('listLocations'), await orderer.call('listLocations')]).toEqual([
       [],

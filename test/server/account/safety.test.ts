@@ -9,8 +9,8 @@ import {
   orderAt,
   placeOrder,
 } from '../../support';
+import { answerTo } from '../../support/steps';
 import { useServer } from '../../support/useServer';
-import { outcome } from './helpers';
 
 const server = useServer();
 const report = (fields = {}) => ({ key: key(), kind: 'person', text: 'They were rude', ...fields });
@@ -36,7 +36,7 @@ test('only someone who shared an order can be reported or blocked', async () => 
   const { id } = await placeOrder(orderer);
   const tries = (person) =>
     Promise.all(
-      [person.call('sendReport', report({ orderId: id })), person.call('blockPerson', { id })].map(outcome),
+      [person.call('sendReport', report({ orderId: id })), person.call('blockPerson', { id })].map(answerTo),
     );
   expect(await tries(orderer)).toEqual(['invalid', 'wrong_status']);
   expect(await tries(courier)).toEqual(['not_found', 'not_found']);
@@ -52,7 +52,7 @@ test('only someone who shared an order can be reported or blocked', async () => 
 test('an account sends at most ten reports an hour', async () => {
   const { orderer } = await makePair(server);
   const outcomes = await Promise.all(
-    Array.from({ length: 11 }, () => outcome(orderer.call('sendReport', report({ kind: 'problem' })))),
+    Array.from({ length: 11 }, () => answerTo(orderer.call('sendReport', report({ kind: 'problem' })))),
   );
   expect(outcomes.sort()).toEqual([...Array(10).fill('ok'), 'rate_limited']);
 });
@@ -72,7 +72,7 @@ test.each([
 
   await expect.poll(() => live.heard('job:unlisted')).toContainEqual({ id: earlier.id });
   expect(await openJobs(courier)).toEqual([]);
-  expect(await outcome(accept(courier, later))).toBe('job_unavailable');
+  expect(await answerTo(accept(courier, later))).toBe('job_unavailable');
   expect(await openJobs(await makeCourier(server, campus))).toEqual([later.id, earlier.id]);
   expect(live.heard('job:listed').map(({ id }) => id)).not.toContain(later.id);
 
@@ -82,5 +82,5 @@ test.each([
   await pair[whom].call('unblock', { id: items[0].id });
   expect(await openJobs(courier)).toEqual([]);
   await pair[who].call('unblock', { id: items[0].id });
-  expect(await outcome(accept(courier, later))).toBe('ok');
+  expect(await answerTo(accept(courier, later))).toBe('ok');
 });

@@ -3,22 +3,13 @@ import bcrypt from 'bcrypt';
 import { describe, expect, test, vi } from 'vitest';
 import { Session, User } from '../../../mobile/backend/src/models';
 import { apiClient, clock, listen } from '../../support';
+import { answerTo, wrongFor } from '../../support/steps';
 import { useServer } from '../../support/useServer';
-import {
-  askForCode,
-  DETAILS,
-  findInDatabase,
-  mailedCode,
-  newAddress,
-  otherThan,
-  outcome,
-  PASSWORD,
-  signUp,
-} from './helpers';
+import { askForCode, DETAILS, findInDatabase, mailedCode, newAddress, PASSWORD, signUp } from './helpers';
 
 const server = useServer();
 const verify = (email, code, more = {}) => server.call('verifyCode', { email, code, ...more });
-const signIn = (email, password) => outcome(server.call('signIn', { email, password }));
+const signIn = (email, password) => answerTo(server.call('signIn', { email, password }));
 const atOnce = async (count, call) =>
   (await Promise.all(Array.from({ length: count }, (_, n) => call(n)))).sort();
 
@@ -82,7 +73,7 @@ describe('signing up', () => {
   test('a code asked for without an account goes on to make one', async () => {
     const email = newAddress();
     const code = await askForCode(server, email);
-    expect(await outcome(verify(email, code))).toBe('sign_up_required');
+    expect(await answerTo(verify(email, code))).toBe('sign_up_required');
     expect((await verify(email, code, { signUp: DETAILS })).me.email).toBe(email);
   });
 });
@@ -91,34 +82,34 @@ describe('a code', () => {
   test('works once, even when sent several times at once, and may be typed with a space', async () => {
     const { email, code } = await startSignUp();
     const typed = `${code.slice(0, 3)} ${code.slice(3)}`;
-    expect(await atOnce(3, () => outcome(verify(email, typed)))).toEqual(['ok', 'wrong_code', 'wrong_code']);
+    expect(await atOnce(3, () => answerTo(verify(email, typed)))).toEqual(['ok', 'wrong_code', 'wrong_code']);
   });
 
   test('lasts 10 minutes', async () => {
     const [early, late] = [await startSignUp(), await startSignUp()];
     clock.advance(9 * MINUTE);
-    expect(await outcome(verify(early.email, early.code))).toBe('ok');
+    expect(await answerTo(verify(early.email, early.code))).toBe('ok');
     clock.advance(MINUTE);
-    expect(await outcome(verify(late.email, late.code))).toBe('wrong_code');
+    expect(await answerTo(verify(late.email, late.code))).toBe('wrong_code');
   });
 
   test('allows five wrong tries an hour, however parallel, which a new code does not reset', async () => {
     const { email, code } = await startSignUp();
     const guesses = await atOnce(20, (n) =>
-      outcome(verify(email.replace('@', `+${n}@`), otherThan(code, n + 1))),
+      answerTo(verify(email.replace('@', `+${n}@`), wrongFor(code, n + 1))),
     );
     expect(guesses).toEqual([...Array(15).fill('rate_limited'), ...Array(5).fill('wrong_code')]);
-    expect(await outcome(verify(email, await askForCode(server, email)))).toBe('rate_limited');
+    expect(await answerTo(verify(email, await askForCode(server, email)))).toBe('rate_limited');
 
     clock.advance(HOUR);
-    expect(await outcome(verify(email, await askForCode(server, email)))).toBe('ok');
+    expect(await answerTo(verify(email, await askForCode(server, email)))).toBe('ok');
   });
 
   test('that is right costs no try', async () => {
     const { email } = await signUp(server);
     const code = await askForCode(server, email);
-    await atOnce(4, () => outcome(verify(email, otherThan(code))));
-    expect(await outcome(verify(email, code))).toBe('ok');
+    await atOnce(4, () => answerTo(verify(email, wrongFor(code))));
+    expect(await answerTo(verify(email, code))).toBe('ok');
   });
 
   test('waits out a mail outage, and then has its full time', async () => {
@@ -132,7 +123,7 @@ describe('a code', () => {
     clock.advance(20 * MINUTE);
     const code = await mailedCode(server, email);
     clock.advance(9 * MINUTE);
-    expect(await outcome(verify(email, code))).toBe('ok');
+    expect(await answerTo(verify(email, code))).toBe('ok');
   });
 
   test('is not stored, nor is a password or a session token', async () => {
@@ -157,7 +148,7 @@ test('replies, limits and hashing work are the same with and without an account'
         await reply('verifyCode', { code: '000000' }),
       ],
       hashingRounds: compare.mock.calls.map(([, hash]) => bcrypt.getRounds(hash)),
-      mails: await atOnce(LIMITS.codeMailsPerHour, () => outcome(server.call('requestCode', { email }))),
+      mails: await atOnce(LIMITS.codeMailsPerHour, () => answerTo(server.call('requestCode', { email }))),
     };
   }
 
@@ -189,10 +180,10 @@ describe('a password', () => {
     const { email, call, token } = await signUp(server);
     const live = await listen(server.url, token);
     await verify(email, await askForCode(server, email));
-    expect(await outcome(call('getMe'))).toBe('ok');
+    expect(await answerTo(call('getMe'))).toBe('ok');
 
     await verify(email, await askForCode(server, email), { password: PASSWORD });
-    expect(await outcome(call('getMe'))).toBe('signed_out');
+    expect(await answerTo(call('getMe'))).toBe('signed_out');
     await expect.poll(() => live.socket.connected).toBe(false);
   });
 
@@ -200,18 +191,20 @@ describe('a password', () => {
     const { email, call } = await signUp(server, newAddress(), PASSWORD);
     const other = apiClient(server.url, (await server.call('signIn', { email, password: PASSWORD })).token);
     for (const current of [undefined, 'a guess']) {
-      expect(await outcome(call('changePassword', { current, password: 'a brand new one' }))).toBe('invalid');
+      expect(await answerTo(call('changePassword', { current, password: 'a brand new one' }))).toBe(
+        'invalid',
+      );
     }
     await call('changePassword', { current: PASSWORD, password: 'a brand new one' });
-    expect([await outcome(call('getMe')), await outcome(other('getMe'))]).toEqual(['ok', 'signed_out']);
+    expect([await answerTo(call('getMe')), await answerTo(other('getMe'))]).toEqual(['ok', 'signed_out']);
     expect(await signIn(email, 'a brand new one')).toBe('ok');
   });
 
   test('that is too short or too long for bcrypt is refused, and the code is kept', async () => {
     const { email, code } = await startSignUp();
     for (const password of ['short', 'é'.repeat(37)])
-      expect(await outcome(verify(email, code, { password }))).toBe('invalid');
-    expect(await outcome(verify(email, code))).toBe('ok');
+      expect(await answerTo(verify(email, code, { password }))).toBe('invalid');
+    expect(await answerTo(verify(email, code))).toBe('ok');
   });
 });
 
@@ -221,7 +214,7 @@ describe('a session', () => {
     await call('savePushToken', { token: 'push-token-1' });
     expect(await findInDatabase(['push-token-1'])).toHaveLength(1);
     await call('signOut');
-    expect(await outcome(call('getMe'))).toBe('signed_out');
+    expect(await answerTo(call('getMe'))).toBe('signed_out');
     expect(await findInDatabase(['push-token-1'])).toEqual([]);
   });
 
@@ -236,9 +229,9 @@ describe('a session', () => {
   test('lasts 30 days, and is then swept', async () => {
     const { id, call } = await signUp(server);
     clock.advance(30 * DAY - HOUR);
-    expect(await outcome(call('getMe'))).toBe('ok');
+    expect(await answerTo(call('getMe'))).toBe('ok');
     clock.advance(HOUR);
-    expect(await outcome(call('getMe'))).toBe('signed_out');
+    expect(await answerTo(call('getMe'))).toBe('signed_out');
     await server.drain();
     expect(await Session.count({ where: { userId: id } })).toBe(0);
   });

@@ -2,6 +2,7 @@ import { DAY, LIMITS } from '@quadhop/contract';
 import { afterEach, describe, expect, test } from 'vitest';
 import { Campus } from '../../../mobile/backend/src/models';
 import { SUGGESTIONS } from '../../../mobile/backend/src/services/campuses/suggest';
+import { ALLOWANCES } from '../../../mobile/backend/src/services/rateLimit';
 import { createHttpBackend } from '../../../mobile/frontend/services/httpBackend';
 import { adminList, clock, makeCampus, makeUser, OPERATOR_EMAIL } from '../../support';
 import { useServer } from '../../support/useServer';
@@ -79,11 +80,11 @@ describe('a college that is not listed', () => {
   test('cannot flood the operator, from one network or from many', async () => {
     clock.advance(2 * DAY);
     const before = { mails: mails().length, listed: (await adminList('reports', 'list')).length };
-    for (let count = 0; count < SUGGESTIONS.fromOneNetwork; count++)
+    for (let count = 0; count < ALLOWANCES.suggestions.points; count++)
       expect(await suggest(`A${count}`, 0)).toBe(200);
     expect(await suggest('One more', 0)).toBe(429);
 
-    for (let count = SUGGESTIONS.fromOneNetwork; count < SUGGESTIONS.listed; count++)
+    for (let count = ALLOWANCES.suggestions.points; count < SUGGESTIONS.listed; count++)
       await suggest(`B${count}`, count);
     expect(await suggest('One more', 200)).toBe(429);
     await server.drain();

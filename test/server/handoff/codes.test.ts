@@ -1,7 +1,8 @@
 import { WINDOWS } from '@quadhop/contract';
 import { expect, test } from 'vitest';
 import { accept, clock, deliver, key, makeCourier, makePair, pickUp, placeOrder } from '../../support';
-import { favorAt, wrongFor } from '../../support/handoffs';
+import { favorAt } from '../../support/handoffs';
+import { wrongFor } from '../../support/steps';
 import { useServer } from '../../support/useServer';
 
 const server = useServer();

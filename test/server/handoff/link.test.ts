@@ -1,7 +1,7 @@
 import { DAY, MINUTE, WINDOWS } from '@quadhop/contract';
 import sharp from 'sharp';
 import { afterEach, describe, expect, test } from 'vitest';
-import { LINK_ALLOWANCES } from '../../../mobile/backend/src/services/handoffs/access';
+import { ALLOWANCES } from '../../../mobile/backend/src/services/rateLimit';
 import { admin, clock, deliver, jpeg, key, pickUp, uploadPhoto } from '../../support';
 import { favorAt } from '../../support/handoffs';
 import { useServer } from '../../support/useServer';
@@ -58,9 +58,9 @@ test('answers and reads are limited for each link', async () => {
   const repeat = (length, answer?) =>
     Promise.all(Array.from({ length }, () => visit(sender.linkUrl, answer)));
 
-  await repeat(LINK_ALLOWANCES.linkAnswers.points, { inMinutes: '0' });
+  await repeat(ALLOWANCES.linkAnswers.points, { inMinutes: '0' });
   expect(await visit(sender.linkUrl, { inMinutes: '0' })).toMatchObject({ status: 429, code: sender.code });
-  await repeat(LINK_ALLOWANCES.linkReads.points);
+  await repeat(ALLOWANCES.linkReads.points);
   expect(await visit(sender.linkUrl)).toMatchObject({ status: 429, code: null });
   expect((await visit(recipient.linkUrl)).status).toBe(200);
 });

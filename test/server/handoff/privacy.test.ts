@@ -2,7 +2,8 @@ import { WINDOWS } from '@quadhop/contract';
 import { expect, test, vi } from 'vitest';
 import { log } from '../../../mobile/backend/src/log';
 import { accept, BETWEEN_FRIENDS, clock, deliver, key, makePair, pickUp, placeOrder } from '../../support';
-import { favorAt, wrongFor } from '../../support/handoffs';
+import { favorAt } from '../../support/handoffs';
+import { wrongFor } from '../../support/steps';
 import { useServer } from '../../support/useServer';
 import { visit } from './page';
 

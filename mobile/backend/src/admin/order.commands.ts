@@ -1,4 +1,4 @@
-import { formatCents, GIVE_BACK_REASONS, type GiveBackReason } from '@quadhop/contract';
+import { formatCents, formatSpan, GIVE_BACK_REASONS, WINDOWS, type GiveBackReason } from '@quadhop/contract';
 import { Option, type Command } from 'commander';
 import { lockOrder } from '../services/orders/access';
 import { closeOrder } from '../services/orders/cancel';
@@ -18,7 +18,12 @@ export function addOrderCommands(program: Command): void {
   const onOrder = (name: string, description: string) =>
     orders.command(name).description(description).argument('<order>', 'its id', parseId);
 
-  limitedList(orders, 'stalled', 'list orders that have not moved for 45 minutes', listStalled);
+  limitedList(
+    orders,
+    'stalled',
+    `list orders that have not moved for ${formatSpan(WINDOWS.stall)}`,
+    listStalled,
+  );
 
   onOrder('show', 'print an order with its history, chat and payments')
     .option('--photos <folder>', 'also save its photos there')

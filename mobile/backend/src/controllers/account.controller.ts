@@ -1,17 +1,23 @@
 import { toPage } from '../models';
-import { presentLocation } from '../presenters/account';
+import { presentLocation, presentMe } from '../presenters/account';
 import { presentNotification } from '../presenters/notification';
 import { confirmEmailChange, requestEmailChange } from '../services/accounts/email';
 import { deleteLocation, listLocations, saveLocation } from '../services/accounts/locations';
 import { changePassword } from '../services/accounts/passwords';
 import { updateProfile } from '../services/accounts/profile';
 import { savePushToken } from '../services/accounts/sessions';
+import { readAccount } from '../services/accounts/users';
 import { deleteAccount } from '../services/deletion/deleteAccount';
 import { markInboxRead, readInbox } from '../services/notifications/inbox';
-import { thenDone, type Controllers } from './controller';
-import { thenMe } from './me.controller';
+import { thenDone, thenShow, type Controllers } from './controller';
+
+export const showMe = async ({ viewer }: { viewer: { id: string } }) =>
+  presentMe(await readAccount(viewer.id));
+
+export const thenMe = thenShow(showMe);
 
 export const accountController = {
+  getMe: showMe,
   updateMe: thenMe(updateProfile),
   changePassword: thenMe(changePassword),
   requestEmailChange: thenDone(requestEmailChange),

@@ -1,8 +1,8 @@
 import { requestCode } from '../services/accounts/codes';
 import { endSessions } from '../services/accounts/sessions';
 import { signInByCode, signInByPassword, type Admission } from '../services/accounts/signIn';
+import { showMe } from './account.controller';
 import { DONE, thenDone, type Controllers } from './controller';
-import { showMe } from './me.controller';
 
 const showSession = async ({ userId, token }: Admission) => ({
   token,

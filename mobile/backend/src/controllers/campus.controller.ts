@@ -2,11 +2,11 @@ import { Refusal } from '@quadhop/contract';
 import { Place } from '../models';
 import { presentPlace } from '../presenters/campus';
 import { directoryVersion, packedDirectory } from '../services/campuses/directory';
-import { joinWaitlist, leaveWaitlist } from '../services/campuses/joinWaitlist';
 import { chooseCampus } from '../services/campuses/membership';
 import { suggestCollege } from '../services/campuses/suggest';
+import { joinWaitlist, leaveWaitlist } from '../services/campuses/waitlist';
+import { thenMe } from './account.controller';
 import { DONE, type Controllers } from './controller';
-import { thenMe } from './me.controller';
 
 export const campusController = {
   async listCampuses({ request, response }) {

@@ -1,8 +1,8 @@
 import { submitApplication, withdrawApplication } from '../services/couriers/application';
 import { saveCourierDetails } from '../services/couriers/details';
 import { updateCourier } from '../services/couriers/update';
+import { thenMe } from './account.controller';
 import type { Controllers } from './controller';
-import { thenMe } from './me.controller';
 
 export const courierController = {
   saveCourierDetails: thenMe(saveCourierDetails),

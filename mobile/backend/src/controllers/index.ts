@@ -1,11 +1,10 @@
-import { accountController } from './account.controller';
 import { authController } from './auth.controller';
 import { campusController } from './campus.controller';
 import { chatController } from './chat.controller';
 import { courierController } from './courier.controller';
 import { handoffController } from './handoff.controller';
 import { jobController } from './job.controller';
-import { meController } from './me.controller';
+import { accountController } from './account.controller';
 import { orderController } from './order.controller';
 import { paymentController } from './payment.controller';
 import { photoController } from './photo.controller';
@@ -19,7 +18,6 @@ export const controllers = {
   ...courierController,
   ...handoffController,
   ...jobController,
-  ...meController,
   ...orderController,
   ...paymentController,
   ...photoController,

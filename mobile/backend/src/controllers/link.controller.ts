@@ -3,10 +3,10 @@ import type { ErrorRequestHandler } from 'express';
 import { z } from 'zod';
 import { toRefusal } from '../middleware/errors';
 import { renderLink, renderLinkError } from '../pages/link';
-import { spendLinkAllowance } from '../services/handoffs/access';
 import { markOpened, type Link } from '../services/handoffs/links';
 import { readCourierPortrait } from '../services/handoffs/portrait';
 import { tellPresenceByLink } from '../services/handoffs/presence';
+import { spendAllowance } from '../services/rateLimit';
 import type { Exchange } from './controller';
 
 export interface Visit extends Exchange {
@@ -29,7 +29,7 @@ export async function answerLink({ link, path, request, response }: Visit): Prom
   await markOpened(link);
   try {
     const answer = parseOrRefuse(AnswerForm, typed);
-    await spendLinkAllowance('linkAnswers', link.linkDigest);
+    await spendAllowance('linkAnswers', link.linkDigest);
     await tellPresenceByLink(link, answer);
     response.redirect(303, `${path}#answer`);
   } catch (error) {

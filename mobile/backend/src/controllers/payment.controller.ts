@@ -3,8 +3,8 @@ import { presentEarning, presentPayout } from '../presenters/earning';
 import { readEarnings, readEarningTotals, readPayouts } from '../services/earnings/read';
 import { removeCard, savePaymentMethod, startPaymentSetup } from '../services/payments/methods';
 import { payDebt } from '../services/payments/payDebt';
+import { thenMe } from './account.controller';
 import type { Controllers } from './controller';
-import { thenMe } from './me.controller';
 
 export const paymentController = {
   startPaymentSetup: ({ viewer, input }) => startPaymentSetup(viewer, input),

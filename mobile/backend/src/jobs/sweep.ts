@@ -1,8 +1,12 @@
 import { WINDOWS } from '@quadhop/contract';
 import { sql } from '../models';
+import { sweepCodes } from '../services/accounts/codes';
+import { sweepSessions } from '../services/accounts/sessions';
+import { sweepBurdens } from '../services/accounts/standing';
+import { sweepLingering } from '../services/deletion/lingering';
+import { sweepContacts } from '../services/deletion/orders';
 import { sweepPhotos } from '../services/photos/store';
 import { sweepRateLimits } from '../services/rateLimit';
-import { accountSweeps } from './account.tasks';
 import type { TaskName } from './tasks';
 
 /** Work that has a timed job of its own is left to it for this long. */
@@ -24,6 +28,16 @@ const DUE: [task: TaskName, overdueBy: number, ids: string][] = [
   ['retryPayout', GRACE, `SELECT id FROM payouts WHERE status = 'failed' AND next_retry_at <= $3`],
 ];
 
+const TIDYING = [
+  sweepPhotos,
+  sweepRateLimits,
+  sweepCodes,
+  sweepSessions,
+  sweepBurdens,
+  sweepLingering,
+  sweepContacts,
+];
+
 /**
  * Runs every minute. It finds due work from the tables themselves, because a job
  * whose process was killed stays locked for four hours, and money cannot wait that long.
@@ -38,5 +52,5 @@ export async function sweep(): Promise<void> {
       new Date(Date.now() - overdueBy),
     );
   }
-  for (const tidy of [sweepPhotos, sweepRateLimits, ...accountSweeps]) await tidy();
+  for (const tidy of TIDYING) await tidy();
 }

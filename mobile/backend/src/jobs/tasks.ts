@@ -1,3 +1,5 @@
+import { mailCode } from '../services/accounts/codes';
+import { mailOpening } from '../services/campuses/open';
 import { remindOfMessage } from '../services/chat/remind';
 import { retryPayout } from '../services/earnings/payouts';
 import { mailNotification } from '../services/notifications/mail';
@@ -6,8 +8,6 @@ import { flagStalled } from '../services/orders/stall';
 import { dropUnclaimedHold } from '../services/payments/holds';
 import { runDueOperations } from '../services/payments/run';
 import { mailReport } from '../services/reports/mail';
-import { accountTasks } from './account.tasks';
-import { campusTasks } from './campus.tasks';
 
 /** Each takes a row's id, checks that its work is still due, and is safe to run twice. */
 export const tasks = {
@@ -19,8 +19,8 @@ export const tasks = {
   remindOfMessage,
   mailNotification,
   mailReport,
-  ...accountTasks,
-  ...campusTasks,
+  mailCode,
+  mailOpening,
 } satisfies Record<string, (id: string) => Promise<void>>;
 
 export type TaskName = keyof typeof tasks;

@@ -1,4 +1,11 @@
-import { DAY, feeForDistance, formatCents, LIMITS, MINUTE, TERMS_VERSION, WINDOWS } from '@quadhop/contract';
+import {
+  COURIER_SHARE_PERCENT,
+  feeForDistance,
+  formatCents,
+  ITEM_MARGIN_PERCENT,
+  LIMITS,
+  TERMS_VERSION,
+} from '@quadhop/contract';
 import { runtime } from '../runtime';
 import { renderPage } from './render';
 
@@ -25,10 +32,8 @@ const FIGURES = {
   itemValue: formatCents(LIMITS.itemValueCents),
   itemPounds: LIMITS.itemPounds,
   activeJobs: LIMITS.activeJobs,
-  openMinutes: WINDOWS.openOrder / MINUTE,
-  waitMinutes: WINDOWS.nobodyThere / MINUTE,
-  codeMinutes: WINDOWS.signInCode / MINUTE,
-  sessionDays: WINDOWS.session / DAY,
+  holdPercent: 100 + ITEM_MARGIN_PERCENT,
+  sharePercent: COURIER_SHARE_PERCENT,
 };
 
 export function renderLegalPage(page: LegalPage, form: DeletionForm = { step: 'email', email: '' }): string {

@@ -9,7 +9,7 @@ import {
 } from '../controllers/link.controller';
 import { LINK_SCRIPT } from '../pages/link';
 import { findLink, LINK_PATH } from '../services/handoffs/links';
-import { spendLinkAllowance } from '../services/handoffs/access';
+import { spendAllowance } from '../services/rateLimit';
 
 /** The address is the secret. Helmet already keeps it out of the Referer header. */
 const keepPrivate: RequestHandler = (_request, response, next) => {
@@ -21,9 +21,9 @@ const withLink =
   (controller: (visit: Visit) => Promise<void>) =>
   async (request: Request<{ token: string }>, response: Response) => {
     const { token } = request.params;
-    await spendLinkAllowance('linkVisits', request.ip ?? '');
+    await spendAllowance('linkVisits', request.ip ?? '');
     const link = await findLink(token);
-    await spendLinkAllowance('linkReads', link.linkDigest);
+    await spendAllowance('linkReads', link.linkDigest);
     await controller({ link, path: `${LINK_PATH}/${token}`, request, response });
   };
 

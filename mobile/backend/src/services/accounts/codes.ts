@@ -4,10 +4,10 @@ import { Op } from 'sequelize';
 import { enqueue } from '../../jobs/enqueue';
 import { lockName, MailCode, transaction, User, type CodePurpose } from '../../models';
 import { runtime } from '../../runtime';
-import { spend } from '../rateLimit';
+import { spendAllowance } from '../rateLimit';
 import { keyedDigest, randomDigits } from '../secrets';
 import { codeLetter } from './letters';
-import { addressDigest, hourly, limitedGuess } from './tries';
+import { addressDigest, limitedGuess } from './tries';
 
 interface Asker {
   email: string;
@@ -25,7 +25,7 @@ export async function requestCode(
   { email, userId, signUp }: Asker & Partial<Pick<MailCode, 'signUp'>>,
 ): Promise<void> {
   const slot = { purpose, addressDigest: addressDigest(email) };
-  await spend(hourly('codeMails'), slot.addressDigest);
+  await spendAllowance('codeMails', slot.addressDigest);
   await transaction(async () => {
     await lockName(slot.addressDigest);
     const earlier = await MailCode.findOne({ where: slot });

@@ -2,11 +2,10 @@ import { canonicalEmail, Refusal, type Input } from '@quadhop/contract';
 import { User } from '../../models';
 import { tell } from '../../sockets/announce';
 import { followAddress } from '../campuses/membership';
-import { spend } from '../rateLimit';
+import { spendAllowance } from '../rateLimit';
 import { checkCode, forgetCodes, redeemCode, requestCode } from './codes';
 import type { Viewer } from './sessions';
 import { markAddress, takeAddress } from './standing';
-import { hourly } from './tries';
 import { lockSelf } from './users';
 
 export async function requestEmailChange(
@@ -14,7 +13,7 @@ export async function requestEmailChange(
   { email }: Input<'requestEmailChange'>,
 ): Promise<void> {
   // By asker as well as by address, or one account could mail any number of strangers.
-  await spend(hourly('codeMails'), viewer.id);
+  await spendAllowance('codeMails', viewer.id);
   await requestCode('email_change', { email, userId: viewer.id });
 }
 

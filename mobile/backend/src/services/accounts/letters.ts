@@ -1,4 +1,4 @@
-import { MINUTE, WINDOWS } from '@quadhop/contract';
+import { formatSpan, WINDOWS } from '@quadhop/contract';
 import type { MailCode } from '../../models';
 
 function whatItDoes({ purpose, signUp }: MailCode, hasAccount: boolean): string {
@@ -25,6 +25,6 @@ export const codeLetter = (request: MailCode, code: string, hasAccount: boolean)
   text: [
     `Your code is ${code}.`,
     whatItDoes(request, hasAccount),
-    `It works once, for ${WINDOWS.signInCode / MINUTE} minutes. Nobody from Quadhop, and no courier, will ever ask you for it. If you did not ask for it, ignore this email.`,
+    `It works once, for ${formatSpan(WINDOWS.signInCode)}. Nobody from Quadhop, and no courier, will ever ask you for it. If you did not ask for it, ignore this email.`,
   ].join('\n\n'),
 });

@@ -2,9 +2,10 @@ import { invalidField, type Input } from '@quadhop/contract';
 import bcrypt from 'bcrypt';
 import { Op } from 'sequelize';
 import { transaction, User, type MailCode } from '../../models';
+import { rateLimiter } from '../rateLimit';
 import { checkCode, redeemCode } from './codes';
 import { endSessions, type Viewer } from './sessions';
-import { hourly, limitedGuess } from './tries';
+import { limitedGuess } from './tries';
 import { lockSelf } from './users';
 
 const COST = 11;
@@ -12,7 +13,7 @@ const COST = 11;
 /** Matches nothing, and takes as long to compare as a real hash. */
 const NO_PASSWORD = bcrypt.genSaltSync(COST).padEnd(60, '.');
 
-export const hashPassword = (password: string): Promise<string> => bcrypt.hash(password, COST);
+const hashPassword = (password: string): Promise<string> => bcrypt.hash(password, COST);
 
 export const isRightPassword = (email: string, password: string, hash?: string | null): Promise<boolean> =>
   limitedGuess('passwordTries', email, () => bcrypt.compare(password, hash ?? NO_PASSWORD));
@@ -26,7 +27,7 @@ async function requireCurrent({ email, passwordHash }: User, current?: string): 
 
 /** For someone who has proven the mailbox, and whom others' guesses must not keep out. */
 export async function hashProvenPassword(proof: MailCode, password: string): Promise<string> {
-  await hourly('passwordTries').delete(proof.addressDigest);
+  await rateLimiter('passwordTries').delete(proof.addressDigest);
   return hashPassword(password);
 }
 

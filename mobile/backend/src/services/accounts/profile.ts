@@ -23,5 +23,5 @@ export const updateProfile = (
 
 /** One that is also an order's photo stays: it may be the proof of a delivery. */
 async function dropPortrait(photoId: string): Promise<void> {
-  if ((await Attachment.count({ where: { photoId } })) === 0) await removePhotos({ ids: [photoId] });
+  if ((await Attachment.count({ where: { photoId } })) === 0) await removePhotos([photoId]);
 }

@@ -1,7 +1,7 @@
 import { Refusal, type Me } from '@quadhop/contract';
 import { Campus, LOCKED, sql, User, WaitlistEntry } from '../../models';
 
-/** Locks anyone's row, deleted or not. A transaction locks at most one user. */
+/** Locks anyone's row, deleted or not. Only inheriting from a deleted account locks two. */
 export const lockUser = (id: string): Promise<User> => User.findByPk(id, { ...LOCKED, rejectOnEmpty: true });
 
 /** Locks the caller's row, and refuses if a deletion got there first. */

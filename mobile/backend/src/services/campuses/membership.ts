@@ -1,11 +1,11 @@
 import { campusesForEmail, Refusal, schoolDomainsOf } from '@quadhop/contract';
 import { Op } from 'sequelize';
-import { Campus, sql, transaction, WaitlistEntry, type User } from '../../models';
+import { Campus, transaction, WaitlistEntry, type User } from '../../models';
 import { announceAccount } from '../../sockets/announce';
 import type { Viewer } from '../accounts/sessions';
 import { lockSelf } from '../accounts/users';
 import { closeApplicationReport, NO_APPLICATION } from '../couriers/application';
-import { IS_HELD } from '../orders/access';
+import { requireNoActiveOrders } from '../orders/access';
 
 async function addressMatches(email: string, campusId: string): Promise<boolean> {
   const holders = await Campus.findAll({
@@ -13,16 +13,6 @@ async function addressMatches(email: string, campusId: string): Promise<boolean>
     raw: true,
   });
   return campusesForEmail(email, holders).some(({ id }) => id === campusId);
-}
-
-/** In either role. The user must be locked, which keeps checkouts and accepts out. */
-export async function requireNoActiveOrders(userId: string): Promise<void> {
-  const active = await sql(
-    `SELECT 1 FROM orders o
-     WHERE (o.orderer_id = $1 AND (o.ended_at IS NULL) = true) OR (o.courier_id = $1 AND ${IS_HELD})`,
-    userId,
-  );
-  if (active.length > 0) throw new Refusal('active_orders');
 }
 
 /** An application and its approval belong to one campus. A suspension belongs to the person. */

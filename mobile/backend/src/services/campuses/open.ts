@@ -1,6 +1,6 @@
 import { Refusal } from '@quadhop/contract';
 import { enqueue } from '../../jobs/enqueue';
-import { Campus, LOCKED, sql, User, WaitlistEntry } from '../../models';
+import { Campus, LOCKED, User, WaitlistEntry } from '../../models';
 import { runtime } from '../../runtime';
 import { tell } from '../../sockets/announce';
 import { editCampus } from './edit';
@@ -41,11 +41,3 @@ export async function mailOpening(entryId: string): Promise<void> {
   await entry.destroy();
   tell([user.id], 'account:changed');
 }
-
-export const listWaitlistDemand = (limit: number) =>
-  sql(
-    `SELECT c.id, c.name, c.state, c.email_domain AS "emailDomain", w.waiting
-     FROM (SELECT campus_id, count(*) AS waiting FROM waitlist_entries GROUP BY 1) w
-     JOIN campuses c ON c.id = w.campus_id AND NOT c.active ORDER BY w.waiting DESC, c.name LIMIT $1`,
-    limit,
-  );

@@ -1,14 +1,14 @@
 import { after, DAY, Refusal, type Input } from '@quadhop/contract';
 import { Op } from 'sequelize';
 import { lockName, Report, transaction } from '../../models';
-import { rateLimiter, spend } from '../rateLimit';
+import { spendAllowance } from '../rateLimit';
 import { fileReport } from '../reports/file';
 
-/** Suggestions need no account, so each is capped for a day. */
-export const SUGGESTIONS = { fromOneNetwork: 15, mailed: 10, listed: 100 };
+/** Suggestions need no account, so a day’s are capped. */
+export const SUGGESTIONS = { mailed: 10, listed: 100 };
 
 export async function suggestCollege(ip: string, { name, city, email }: Input<'suggestCollege'>) {
-  await spend(rateLimiter('suggestions', { points: SUGGESTIONS.fromOneNetwork, duration: DAY / 1000 }), ip);
+  await spendAllowance('suggestions', ip);
   const kind = 'missing_college';
   const text = `${[name, city].filter(Boolean).join(', ')}. Asked for by ${email} (address not proven)`;
 

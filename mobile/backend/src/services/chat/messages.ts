@@ -17,7 +17,7 @@ async function openChat(viewer: Viewer, orderId: string) {
   return order;
 }
 
-export async function readMessages(viewer: Viewer, query: Input<'listMessages'>): Promise<Message[]> {
+export async function readChat(viewer: Viewer, query: Input<'listMessages'>): Promise<Message[]> {
   await openChat(viewer, query.id);
   return Message.findAll(
     newestFirst({ orderId: query.id, [Op.or]: [{ senderId: viewer.id }, { recipientId: viewer.id }] }, query),

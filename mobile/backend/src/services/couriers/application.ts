@@ -1,9 +1,9 @@
-import { DAY, invalidField, missingParts, Refusal, type ApplicationPart } from '@quadhop/contract';
+import { invalidField, missingParts, Refusal, type ApplicationPart } from '@quadhop/contract';
 import { Campus, transaction, type User } from '../../models';
 import { announceAccount } from '../../sockets/announce';
 import type { Viewer } from '../accounts/sessions';
 import { lockSelf } from '../accounts/users';
-import { rateLimiter, spend } from '../rateLimit';
+import { spendAllowance } from '../rateLimit';
 import { closeReports, fileReport } from '../reports/file';
 
 export const NO_APPLICATION = {
@@ -20,10 +20,6 @@ const REFUSALS: Record<ApplicationPart, () => Refusal> = {
   attestedAt: () => invalidField('attestationVersion', 'Confirm the background-check statement first'),
   payoutAccount: () => new Refusal('payout_account_required'),
 };
-
-/** Entering an ID tests whether it is taken, and applying mails the operator, so both are rationed. */
-export const spendApplicationTry = (viewer: Viewer): Promise<void> =>
-  spend(rateLimiter('application', { points: 20, duration: DAY / 1000 }), viewer.id);
 
 export async function lockApplicant(viewer: Viewer): Promise<{ user: User; campus: Campus }> {
   const user = await lockSelf(viewer);
@@ -50,7 +46,7 @@ export async function sendForReview(user: User, campus: Campus): Promise<void> {
 }
 
 export async function submitApplication(viewer: Viewer): Promise<void> {
-  await spendApplicationTry(viewer);
+  await spendAllowance('application', viewer.id);
   await transaction(async () => {
     const { user, campus } = await lockApplicant(viewer);
     if (user.courierStatus === 'pending') return;

@@ -1,9 +1,10 @@
 import { Refusal, type Input } from '@quadhop/contract';
 import { lockName, Report, transaction, User } from '../../models';
 import type { Viewer } from '../accounts/sessions';
+import { spendAllowance } from '../rateLimit';
 import { fileReport } from '../reports/file';
 import { keyedDigest, seal } from '../secrets';
-import { lockApplicant, sendForReview, spendApplicationTry } from './application';
+import { lockApplicant, sendForReview } from './application';
 
 const storedForms = (studentId: string) => ({
   studentIdSealed: seal(studentId),
@@ -28,7 +29,7 @@ export async function saveCourierDetails(
   viewer: Viewer,
   { studentId, attestationVersion }: Input<'saveCourierDetails'>,
 ): Promise<void> {
-  if (studentId) await spendApplicationTry(viewer);
+  if (studentId) await spendAllowance('application', viewer.id);
   const saved = await transaction(async () => {
     const { user, campus } = await lockApplicant(viewer);
     if (studentId) {

@@ -72,7 +72,7 @@ export async function removePhotosOf(userId: string): Promise<void> {
        WHERE r.status = 'open' AND r.kind IN ('purchase_claim', 'cost_shortfall')`,
     userId,
   );
-  await removePhotos({ ids: photos.map(({ id }) => id) });
+  await removePhotos(photos.map(({ id }) => id));
 }
 
 /** Finds a person by phone where others typed them in. An order under way still needs them, and waits. */

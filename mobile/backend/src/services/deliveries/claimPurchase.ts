@@ -1,4 +1,4 @@
-import { Refusal, type Input } from '@quadhop/contract';
+import { formatSpan, Refusal, WINDOWS, type Input } from '@quadhop/contract';
 import { transaction } from '../../models';
 import { presentEndedJob } from '../../presenters/job';
 import { tell } from '../../sockets/announce';
@@ -18,7 +18,7 @@ export const claimPurchase = (
     const job = (await readEndedJobs(viewer)).find((ended) => ended.id === id);
     if (!job)
       throw new Refusal('not_found', {
-        message: 'Only a job of yours that ended in the last 24 hours can be claimed',
+        message: `Only a job of yours that ended in the last ${formatSpan(WINDOWS.purchaseClaim)} can be claimed`,
       });
     const { claim } = presentEndedJob(job);
     if (claim === null) throw new Refusal('wrong_status', { message: 'This job has no purchase to claim' });

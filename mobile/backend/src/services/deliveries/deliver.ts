@@ -1,12 +1,10 @@
 import {
-  after,
   costStanding,
-  hasPassed,
+  hasWaited,
   invalidField,
   outcomeIfAbsent,
   Refusal,
   settleDelivery,
-  WINDOWS,
   type Input,
   type Outcome,
 } from '@quadhop/contract';
@@ -30,8 +28,7 @@ function requireOutcome(order: Order, outcome: Outcome, now: Date): void {
       `If nobody is there, the orderer wants it ${outcomeIfAbsent(order.ifAbsent)}`,
     );
   }
-  if (!order.waitingSince || !hasPassed(after(order.waitingSince, WINDOWS.nobodyThere), now))
-    throw new Refusal('still_waiting');
+  if (!hasWaited(order, now)) throw new Refusal('still_waiting');
 }
 
 export const deliver = (viewer: Viewer, input: Input<'deliver'>): Promise<void> =>

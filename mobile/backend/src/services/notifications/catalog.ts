@@ -1,4 +1,4 @@
-import type { NotificationSettings, NotificationView } from '@quadhop/contract';
+import { formatSpan, WINDOWS, type NotificationSettings, type NotificationView } from '@quadhop/contract';
 
 export interface Wording {
   /** The courier's first name. */
@@ -79,7 +79,7 @@ export const CATALOG = {
   nobody_there: mailed(
     order(({ courier }) => [
       `${courier} is waiting at the drop-off`,
-      'Nobody is there. They will wait 5 minutes.',
+      `Nobody is there. They will wait ${formatSpan(WINDOWS.nobodyThere)}.`,
     ]),
   ),
   no_code: mailed(
@@ -111,11 +111,14 @@ export const CATALOG = {
   job_removed: mailed(
     jobs(() => [
       'A job is no longer yours',
-      'If you had paid for its items, send the receipt within 24 hours.',
+      `If you had paid for its items, send the receipt within ${formatSpan(WINDOWS.purchaseClaim)}.`,
     ]),
   ),
   job_stalled: mailed(
-    job(() => ['Still on this job?', 'It has not moved for 45 minutes. Update it, or message the orderer.']),
+    job(() => [
+      'Still on this job?',
+      `It has not moved for ${formatSpan(WINDOWS.stall)}. Update it, or message the orderer.`,
+    ]),
   ),
   job_corrected: job(() => ['A contact was corrected', 'Check the name, phone and room before you arrive.']),
   job_presence: job(() => ['News from the hand-off', 'Open the job to see when they will be there.']),

@@ -1,5 +1,5 @@
 import { isHeld, Refusal } from '@quadhop/contract';
-import { LOCKED, Order, transaction, type OrderRow } from '../../models';
+import { LOCKED, Order, sql, transaction, type OrderRow } from '../../models';
 import type { Viewer } from '../accounts/sessions';
 import { isRepeat, type By } from './history';
 
@@ -58,4 +58,14 @@ export function courierOf(order: Parties): string {
     throw new Refusal('wrong_status', { message: 'No courier holds this order now' });
   }
   return order.courierId;
+}
+
+/** In either role. The user must be locked, which keeps checkouts and accepts out. */
+export async function requireNoActiveOrders(userId: string): Promise<void> {
+  const active = await sql(
+    `SELECT 1 FROM orders o
+     WHERE (o.orderer_id = $1 AND (o.ended_at IS NULL) = true) OR (o.courier_id = $1 AND ${IS_HELD})`,
+    userId,
+  );
+  if (active.length > 0) throw new Refusal('active_orders');
 }

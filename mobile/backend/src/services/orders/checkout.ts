@@ -20,7 +20,7 @@ import { withHold, type Charge } from '../payments/holds';
 import { attachPhotos } from '../photos/attach';
 import { requirePhotos } from '../photos/store';
 import { recordEvent } from './history';
-import { listOrder } from './listing';
+import { offerOrder } from './listing';
 import { quote } from './quote';
 
 async function requireGoodStanding(user: User): Promise<void> {
@@ -115,7 +115,7 @@ async function planOrder(viewer: Viewer, request: OrderRequest): Promise<Charge>
       if (type === 'person_to_person') await createHandoffs(order);
       await recordEvent(order, 'placed', { actor: 'orderer', userId: orderer.id });
       await enqueue('expireOrder', order.id, order.expiresAt);
-      await listOrder(order);
+      await offerOrder(order);
     },
   };
 }

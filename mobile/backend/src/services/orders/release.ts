@@ -8,7 +8,7 @@ import { notify } from '../notifications/notify';
 import { closeOverageHold } from '../payments/operations';
 import { asOrderer, courierOf, type KeyedRequest } from './access';
 import { recordEvent, type By } from './history';
-import { listOrder } from './listing';
+import { offerOrder } from './listing';
 import { moveOrder, requireMove } from './move';
 
 export const NO_COST_ASKED = { costAskedCents: null, costAskedAt: null, costAnswer: null };
@@ -39,7 +39,7 @@ export async function releaseOrder(order: Order, by: By, giveBackReason?: GiveBa
   };
   await moveOrder(order, 'open', by, changes, { giveBackReason });
 
-  if (!pausedFor) await listOrder(order);
+  if (!pausedFor) await offerOrder(order);
   tell([courierId], 'order:changed', { id: order.id });
   if (by.actor !== 'courier') await notify(courierId, 'job_removed', { order });
   if (by.actor !== 'orderer')
@@ -58,5 +58,5 @@ export const confirmOrder = (viewer: Viewer, input: KeyedRequest) =>
     if (!order.pausedFor || hasPassed(order.expiresAt, Date.now())) throw new Refusal('wrong_status');
     await order.update({ pausedFor: null, expiresAt: await newDeadline(order) });
     await recordEvent(order, 'confirmed', by);
-    await listOrder(order);
+    await offerOrder(order);
   });

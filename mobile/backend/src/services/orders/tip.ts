@@ -1,4 +1,13 @@
-import { canChangeTip, formatCents, invalidField, LIMITS, Refusal, type Input } from '@quadhop/contract';
+import {
+  canChangeTip,
+  formatCents,
+  formatSpan,
+  invalidField,
+  LIMITS,
+  Refusal,
+  WINDOWS,
+  type Input,
+} from '@quadhop/contract';
 import type { Order, User } from '../../models';
 import { receiptOf } from '../../presenters/order';
 import type { Viewer } from '../accounts/sessions';
@@ -38,7 +47,9 @@ async function withdrawReview(order: Order): Promise<void> {
 
 async function planTip(order: Order, courier: User, tipCents: number, by: By): Promise<Charge | null> {
   if (!canChangeTip(order, Date.now())) {
-    throw new Refusal('wrong_status', { message: 'A tip can be changed for 24 hours after delivery' });
+    throw new Refusal('wrong_status', {
+      message: `A tip can be changed for ${formatSpan(WINDOWS.tipChange)} after delivery`,
+    });
   }
   await requireSettledCaptures(order);
 

@@ -38,14 +38,8 @@ export const claimPhotos = onOwnPhotos(
 );
 
 /** Their attachments go with them. */
-export async function removePhotos({
-  ids = [],
-  ownerId,
-}: {
-  ids?: string[];
-  ownerId?: string;
-}): Promise<void> {
-  await sql('DELETE FROM photos WHERE id = ANY($1) OR owner_id = $2', ids, ownerId ?? null);
+export async function removePhotos(ids: string[]): Promise<void> {
+  await sql('DELETE FROM photos WHERE id = ANY($1)', ids);
 }
 
 export async function sweepPhotos(): Promise<void> {

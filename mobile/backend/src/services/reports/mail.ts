@@ -2,7 +2,7 @@ import { formatCents } from '@quadhop/contract';
 import { Report, User, type ReportKind } from '../../models';
 import { runtime } from '../../runtime';
 
-export const REPORT_TITLES: Record<ReportKind, string> = {
+const REPORT_TITLES: Record<ReportKind, string> = {
   problem: 'A problem was reported',
   person: 'A person was reported',
   cost_shortfall: 'A courier paid more than was approved',

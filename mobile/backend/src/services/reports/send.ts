@@ -3,11 +3,8 @@ import { Report, transaction } from '../../models';
 import { otherPersonOf } from '../accounts/blocks';
 import type { Viewer } from '../accounts/sessions';
 import { lockSelf } from '../accounts/users';
-import { rateLimiter, spend } from '../rateLimit';
+import { spendAllowance } from '../rateLimit';
 import { fileReport } from './file';
-
-/** Each report is a mail to the operator. */
-const ALLOWANCE = { points: 10, duration: 3600 };
 
 /** The request's key becomes the report's id, so a repeat files nothing. */
 export async function sendReport(
@@ -17,7 +14,7 @@ export async function sendReport(
   const otherId = orderId ? await otherPersonOf(viewer, orderId) : null;
   if (kind === 'person' && !otherId)
     throw invalidField('kind', 'Report a person from an order that you shared');
-  await spend(rateLimiter('reports', ALLOWANCE), viewer.id);
+  await spendAllowance('reports', viewer.id);
   await transaction(async () => {
     await lockSelf(viewer);
     if (await Report.findByPk(key)) return;

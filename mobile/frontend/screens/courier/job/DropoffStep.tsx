@@ -1,4 +1,4 @@
-import { costStanding, coveredCost, formatCents, hasItemCost, hasPassed } from '@quadhop/contract';
+import { costStanding, coveredCost, formatCents, hasItemCost, hasWaited, waitEnd } from '@quadhop/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '@/hooks/useNow';
@@ -9,7 +9,7 @@ import type { TapFields } from '../hooks/useTap';
 import { CostCard } from './CostCard';
 import { OnePhoto } from './CostFields';
 import { Items, Trip } from './JobFacts';
-import { NobodyIsHere, OutcomeChoice, WaitCard, waitEnd } from './NobodyThere';
+import { NobodyIsHere, OutcomeChoice, WaitCard } from './NobodyThere';
 import { StepScreen, type StepProps } from './StepScreen';
 import { useProofTask } from './useProofTask';
 
@@ -26,7 +26,7 @@ export function DropoffStep(step: StepProps) {
   const code = useProofTask(job, CODE_HOLDERS[outcome]);
 
   const waitsUntil = waitEnd(job);
-  const waited = !!waitsUntil && hasPassed(waitsUntil, now);
+  const waited = hasWaited(job, now);
   const cost = costStanding(job, now);
   const costCard = hasItemCost(job.type) && coveredCost(job) + (job.itemCostActualCents ?? 0) > 0 && (
     <CostCard job={job} now={now} />

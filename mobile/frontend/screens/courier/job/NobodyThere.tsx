@@ -1,4 +1,4 @@
-import { after, outcomeIfAbsent, toMillis, WINDOWS, type JobView, type Outcome } from '@quadhop/contract';
+import { outcomeIfAbsent, toMillis, type JobView, type Outcome } from '@quadhop/contract';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/cards';
 import { Chips } from '@/components/forms';
@@ -10,9 +10,6 @@ import type { HeldJob } from '@/services/jobs/moves';
 import { formatCountdown } from '@/services/time';
 import { endOf, ordererName } from '../ends';
 import { useJobAction } from '../hooks/useJobAction';
-
-export const waitEnd = ({ waitingSince }: JobView): Date | null =>
-  waitingSince ? after(waitingSince, WINDOWS.nobodyThere) : null;
 
 /** The wait counts only once the orderer has been told, so it never queues. */
 export function NobodyIsHere({ job }: { job: HeldJob }) {

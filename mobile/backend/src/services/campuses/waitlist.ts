@@ -1,6 +1,6 @@
 import { LIMITS, Refusal } from '@quadhop/contract';
 import { Transaction } from 'sequelize';
-import { Campus, transaction, WaitlistEntry } from '../../models';
+import { Campus, sql, transaction, WaitlistEntry } from '../../models';
 import type { Viewer } from '../accounts/sessions';
 import { lockSelf } from '../accounts/users';
 
@@ -27,3 +27,11 @@ export const joinWaitlist = (viewer: Viewer, { id }: { id: string }): Promise<vo
 
 export const leaveWaitlist = (viewer: Viewer, { id }: { id: string }): Promise<number> =>
   WaitlistEntry.destroy({ where: { userId: viewer.id, campusId: id } });
+
+export const listWaitlistDemand = (limit: number) =>
+  sql(
+    `SELECT c.id, c.name, c.state, c.email_domain AS "emailDomain", w.waiting
+     FROM (SELECT campus_id, count(*) AS waiting FROM waitlist_entries GROUP BY 1) w
+     JOIN campuses c ON c.id = w.campus_id AND NOT c.active ORDER BY w.waiting DESC, c.name LIMIT $1`,
+    limit,
+  );

@@ -1,3 +1,0 @@
-import { mailOpening } from '../services/campuses/open';
-
-export const campusTasks = { mailOpening };
