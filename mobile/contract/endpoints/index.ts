@@ -28,7 +28,7 @@ export type PublicEndpointName = {
   [N in EndpointName]: Table[N] extends { public: true } ? N : never;
 }[EndpointName];
 
-/** Types the server's routes and the app's client, and generates the OpenAPI file. */
+/** The one source of the server's routes, the app's client and docs/openapi.json. */
 export const endpoints: Record<EndpointName, Endpoint> = table;
 export const endpointNames = Object.keys(table) as EndpointName[];
 

@@ -129,7 +129,7 @@ export type OrderCore = z.infer<typeof OrderCore>;
 export const OrderSummary = OrderCore.extend({
   courier: Person.nullable(),
   ordererIs: z.enum(ORDERER_PARTS).nullable(),
-  /** Set while a given-back order is hidden from couriers, until the orderer confirms it. */
+  /** Why a given-back order is off the couriers' list. `confirmOrder` clears it. */
   pausedFor: z.enum(GIVE_BACK_REASONS).nullable(),
   holdCents: z.int(),
   /** Once the order has ended. `totalCents` is items + fee + tip − refunds. */

@@ -1,6 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
-/** False when the device has no network or the server does not answer. */
+/** Whether our server can be reached, which takes more than a network. */
 export const useOnline = (): boolean =>
   useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());

@@ -2,7 +2,7 @@ import type { CreationAttributes } from 'sequelize';
 import { enqueue } from '../../jobs/enqueue';
 import { PaymentOperation, type OrderRow } from '../../models';
 
-// An operation is written in the transaction that causes it, and carried out after the commit.
+// These only write operations down, so that they commit with their cause. run.ts calls the provider.
 
 export type Hold = Pick<PaymentOperation, 'id' | 'orderId' | 'userId' | 'purpose'>;
 

@@ -13,7 +13,7 @@ export function firstOpenStep(me: Me): Step {
   return missing === 'payoutAccount' ? 'payout' : 'student';
 }
 
-const slot: Slot<boolean> = { name: 'application-begun', version: 1, schema: z.boolean(), empty: false };
+const slot: Slot<boolean> = { name: 'applicationBegun', version: 1, schema: z.boolean(), empty: false };
 
 /** Each step is saved on the server. The first leaves no mark there, so the device remembers that one. */
 export function useBegun() {
