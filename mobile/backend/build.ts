@@ -16,8 +16,6 @@ await build({
   format: 'esm',
   target: 'node20',
   sourcemap: true,
-  // Sequelize names a model after its class.
-  keepNames: true,
   // The contract is TypeScript, which Node cannot load, so only it is bundled in.
   external: Object.keys(manifest.dependencies).filter((name) => !name.startsWith('@quadhop/')),
   logLevel: 'info',

@@ -8,17 +8,18 @@ import { paymentEndpoints } from './payment';
 
 export * from './endpoint';
 
+/** Routes are tried in this order, so the busiest come first. */
 const table = {
+  ...jobEndpoints,
+  ...orderEndpoints,
   ...authEndpoints,
   ...accountEndpoints,
   ...safetyEndpoints,
   ...campusEndpoints,
   ...courierEndpoints,
-  ...orderEndpoints,
   ...handoffEndpoints,
   ...chatEndpoints,
   ...photoEndpoints,
-  ...jobEndpoints,
   ...paymentEndpoints,
 };
 

@@ -67,7 +67,9 @@ export const rules = {
             accepts_paused:
               courier.giveBackDays.filter((day) => day === Math.floor(Date.now() / DAY)).length >= 3,
           },
-    apply: ({ order, courier }) => Object.assign(order, { status: 'accepted', courier }),
+    apply({ order, courier }) {
+      if (order.status === 'open') Object.assign(order, { status: 'accepted', courier });
+    },
   },
   giveBack: {
     refusals: (call) => ({ ...notTheirs(call), wrong_status: call.order.status === 'picked_up' }),

@@ -14,7 +14,8 @@ const UNDEFINED_TABLE = '42P01';
 function explain(error: unknown): string {
   if (error instanceof ConnectionError)
     return `Cannot connect to the database at DATABASE_URL: ${error.message || error.name}`;
-  if (error instanceof DatabaseError && 'code' in error.parent && error.parent.code === UNDEFINED_TABLE) {
+  const { code } = (error instanceof DatabaseError ? error.parent : error) as { code?: string };
+  if (code === UNDEFINED_TABLE) {
     return 'This database is not set up. Run the migrate command first.';
   }
   return error instanceof Error ? error.message : String(error);
