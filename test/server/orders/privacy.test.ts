@@ -1,12 +1,15 @@
 import { expect, test } from 'vitest';
 import {
   accept,
+  admin,
   BETWEEN_FRIENDS,
   deliver,
+  key,
   makeCampus,
   makeCourier,
   makePair,
   makeUser,
+  orderAt,
   pickUp,
   placeOrder,
   uploadPhoto,
@@ -115,4 +118,15 @@ test('a courier is never sent the hand-off codes or links, nor the orderer more 
   const seen = JSON.stringify(await orderer.call('getOrder', { id: order.id }));
   expect(seen).toContain('Riley');
   expect(seen).not.toMatch(/Chen|2025550188/);
+});
+
+test('a courier is not told of the orderer’s refunds, nor of a tip cut that is under review', async () => {
+  const { orderer, courier } = await makePair(server);
+  const { id } = await orderAt('delivered', orderer, courier, { tipCents: 5000 });
+  await orderer.call('changeTip', { id, key: key(), tipCents: 0 });
+  await admin('orders', 'refund', id, '--amount', '1');
+
+  const kinds = ({ events }) => events.map(({ kind }) => kind);
+  expect(kinds(await orderer.call('getOrder', { id })).slice(-2)).toEqual(['tip_under_review', 'refunded']);
+  expect(kinds(await courier.call('getJob', { id }))).toEqual(['accepted', 'picked_up', 'delivered']);
 });

@@ -7,6 +7,7 @@ import {
   isHeld,
   itemHold,
   type EndedJob,
+  type EventKind,
   type JobCard,
   type JobView,
 } from '@quadhop/contract';
@@ -35,6 +36,9 @@ export const presentCard = (order: CardRow): JobCard => ({
   expiresAt: iso(order.expiresAt),
 });
 
+/** Between the orderer and the operator: none of these changes the courier's pay. */
+const ORDERER_ONLY: EventKind[] = ['refunded', 'tip_under_review', 'tip_kept'];
+
 export function presentJob(order: DetailRow): JobView {
   const card = presentCard(order);
   const history = presentHistory(order);
@@ -42,7 +46,9 @@ export function presentJob(order: DetailRow): JobView {
     ...presentCore(order),
     ...history,
     // What happened under an earlier courier is not this one's business.
-    events: history.events.slice(history.events.findLastIndex((event) => event.kind === 'accepted')),
+    events: history.events
+      .slice(history.events.findLastIndex((event) => event.kind === 'accepted'))
+      .filter(({ kind }) => !ORDERER_ONLY.includes(kind)),
     payoutCents: card.payoutCents,
     orderer: order.other && { ...presentPerson(order.other), phone: order.other.phone },
     handoffs: order.handoffs.map(({ party, wrongTries, presence }) => ({

@@ -185,7 +185,7 @@ export const order = {
     save: 'Save tip',
     same: 'The tip is {{amount}} now.',
     raise: '{{amount}} more will be charged to your card.',
-    cut: '{{amount}} will be refunded to your card.',
+    cut: '{{amount}} will be refunded to your card, unless our team has to review the change first.',
     underReview: 'Lowering the tip to {{amount}} is under review. Until then it stays as it is.',
   },
   cancel: {

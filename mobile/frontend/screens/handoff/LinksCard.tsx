@@ -51,7 +51,7 @@ function Friend({ order, handoff, onCorrect }: LinksCardProps & { handoff: Hando
   }
 
   return (
-    <Column gap="sm" role="group" aria-label={name}>
+    <Column role="group" aria-label={name}>
       <ListRow
         leading={<Avatar name={name} />}
         title={name}
