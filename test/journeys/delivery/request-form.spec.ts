@@ -196,3 +196,26 @@ test('a ready time is limited, and a late one is told that expiry does not wait'
   const order = await newestOrder(orderer);
   expect(order).toMatchObject({ readyAt, ifAbsent: 'return', note: 'Knock twice' });
 });
+
+test('among plain buildings, a dining hall is suggested and a typed room is kept', async ({
+  server,
+  open,
+}) => {
+  const { campus, orderer } = await makePair(server);
+  for (const name of ['Agriculture Shed', 'The Diner'])
+    await Place.create({ campusId: campus.id, name, kind: 'other', ...north(200) });
+  const page = await open(orderer);
+  await startRequest(page, 'Dining hall');
+  await button(page, /^Pickup/).click();
+  const top = async (name) => (await button(page, name).boundingBox()).y;
+  await expect.poll(async () => (await top('The Diner')) < (await top('Agriculture Shed'))).toBe(true);
+  await button(page, 'The Diner').click();
+
+  await button(page, /^Drop-off/).click();
+  await page.getByRole('searchbox').fill('maple 4102');
+  await button(page, 'Maple Hall, room 4102').click();
+  await descriptionBox(page).fill('Pancakes');
+  await goToCheckout(page);
+  await submitOrder(page);
+  expect((await newestOrder(orderer)).dropoff).toMatchObject({ name: 'Maple Hall', detail: '4102' });
+});

@@ -9,6 +9,7 @@ import { Column, IconCircle, StateView, Text } from '@/components/ui';
 import { sizes, space } from '@/constants/theme';
 import { queryState } from '@/services/queryState';
 import { searchPlaces } from './searchPlaces';
+import { spotLabel } from './spot';
 import { useSpotChoices, type SpotChoice, type SpotKind } from './useSpotChoices';
 
 interface SpotListProps {
@@ -22,11 +23,22 @@ interface SpotListProps {
 
 const textOf = ({ title, subtitle = '' }: SpotChoice) => `${title} ${subtitle}`;
 
+function search(choices: SpotChoice[], typed: string): SpotChoice[] {
+  const { found, room } = searchPlaces(choices, textOf, typed);
+  if (!room) return found;
+  return found
+    .filter(({ spot }) => !spot.detail && !spot.locationId)
+    .map((choice) => {
+      const spot = { ...choice.spot, detail: room };
+      return { ...choice, title: spotLabel(spot), spot };
+    });
+}
+
 export function SpotList({ kind, prefer, typed, onType, onChoose, onPin }: SpotListProps) {
   const { t } = useTranslation('request');
   const { choices, placesQuery } = useSpotChoices(kind, prefer);
   const query = useDeferredValue(typed.trim());
-  const found = useMemo(() => searchPlaces(choices, textOf, query), [choices, query]);
+  const found = useMemo(() => search(choices, query), [choices, query]);
 
   return (
     <>

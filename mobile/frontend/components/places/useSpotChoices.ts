@@ -1,4 +1,4 @@
-import { isInsideArea, type PlaceKind } from '@quadhop/contract';
+import { isInsideArea, type PlaceKind, type PlaceView } from '@quadhop/contract';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -38,6 +38,16 @@ const placeIcons: Record<PlaceKind, IconName> = {
   other: 'map-pin',
 };
 
+/** A campus's list of buildings seldom says what each one is, so its name stands in. */
+const TELLING_NAMES: Partial<Record<PlaceKind, RegExp>> = {
+  dining_hall: /\b(dining|diner|cafeteria|food court)\b/i,
+  restaurant: /\b(restaurant|grill|pizza|deli|cafe|coffee)\b/i,
+  mail_room: /\b(mail|mailroom|post office|package)\b/i,
+};
+
+const suits = ({ kind, name }: PlaceView, wanted: PlaceKind) =>
+  kind === wanted || (kind === 'other' && TELLING_NAMES[wanted]?.test(name));
+
 export function useRecentSpots(kind: SpotKind) {
   const [recent, stored] = useStored({
     name: `recentSpots:${kind}`,
@@ -76,7 +86,7 @@ export function useSpotChoices(kind: SpotKind, prefer?: PlaceKind) {
     const listed = (places ?? [])
       .filter(({ id }) => !used.some(({ spot }) => spot.placeId === id && !spot.detail))
       .map((place): SpotChoice => ({
-        section: place.kind === prefer ? 'suggested' : 'campus',
+        section: prefer && suits(place, prefer) ? 'suggested' : 'campus',
         icon: placeIcons[place.kind],
         title: place.name,
         subtitle: place.kind === 'other' ? undefined : t(`placeKind.${place.kind}`),
