@@ -23,10 +23,19 @@ import { mentionsOf, redact } from './mentions';
 import { anonymizeOrders, eraseAsContact, removePhotosOf } from './orders';
 
 /** What others reported of them stays readable, so that deleting an account buries no complaint. */
-async function anonymizeReports(userId: string, { anywhere, aboutThem }: ReturnType<typeof mentionsOf>) {
+async function anonymizeReports(
+  { id: userId, campusId }: User,
+  { anywhere, onCampus, aboutThem }: ReturnType<typeof mentionsOf>,
+) {
   await Report.update({ text: null }, { where: { userId } });
   await sql(`UPDATE reports SET ${redact('text')} WHERE about_user_id = $1`, userId, aboutThem);
   await sql(`UPDATE reports SET ${redact('text')} WHERE text ~* $1`, anywhere, anywhere);
+  await sql(
+    `UPDATE reports SET ${redact('text')} FROM users u
+     WHERE u.id = user_id AND u.campus_id = $1 AND text ~* $2`,
+    campusId,
+    onCampus,
+  );
 }
 
 /** The row stays, emptied, because orders and money refer to it. */
@@ -37,7 +46,7 @@ async function erase(user: User): Promise<void> {
   const mentions = mentionsOf({ name, phone, email, studentId: studentIdSealed && unseal(studentIdSealed) });
   await anonymizeOrders(user, mentions.aboutThem);
   await eraseAsContact(user);
-  await anonymizeReports(userId, mentions);
+  await anonymizeReports(user, mentions);
   await closeApplicationReport(user);
   await removePhotosOf(userId);
 

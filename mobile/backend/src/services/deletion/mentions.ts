@@ -31,8 +31,10 @@ export function mentionsOf({ name, phone, email, studentId }: Identity) {
   const words = name.split(' ');
   const names = [name, ...words.filter((word) => word.length > 1)].map(literal);
   return {
-    /** What means this person in any text. A single word would also match other people, and other things. */
-    anywhere: anyOf([...unique, ...(words.length > 1 ? [literal(name)] : [])]),
+    /** What means this person in any text. */
+    anywhere: anyOf(unique),
+    /** Their full name too. Elsewhere it means a namesake, and a single word can mean anything. */
+    onCampus: anyOf([...unique, ...(words.length > 1 ? [literal(name)] : [])]),
     /** The same and more, for text that is known to concern them: there, a first name is enough. */
     aboutThem: anyOf([...unique, ...names, ...(studentId ? [spaced(studentId.replace(/[-. ]/g, ''))] : [])]),
   };
