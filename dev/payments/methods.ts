@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { MethodKind } from '../../mobile/backend/src/gateways/payment.gateway';
+import type { MethodKind } from '@quadhop/contract';
 
 export type Behavior = 'works' | 'declined' | 'needs_confirmation' | 'capture_fails' | 'payouts_fail';
 

@@ -1,6 +1,6 @@
-import { formatCents } from '@quadhop/contract';
+import { formatCents, type MethodKind } from '@quadhop/contract';
 import express, { type Response, Router } from 'express';
-import type { MethodKind, PaymentGateway } from '../../mobile/backend/src/gateways/payment.gateway';
+import type { PaymentGateway } from '../../mobile/backend/src/gateways/payment.gateway';
 import { html, page } from '../web/html';
 import type { Bank } from './bank';
 import type { Totals } from './ledger';

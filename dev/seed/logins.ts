@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { ATTESTATION, TERMS_VERSION } from '@quadhop/contract';
+import { ATTESTATION, TERMS_VERSION, type MethodKind } from '@quadhop/contract';
 import { User } from '../../mobile/backend/src/models';
 import { startSession } from '../../mobile/backend/src/services/accounts/sessions';
 import { admin } from '../../test/support/admin';
@@ -49,7 +49,7 @@ export async function createLogin(apiUrl: string, campusId: string, person: Test
     termsVersion: TERMS_VERSION,
   });
   const { call } = await signInAs(apiUrl, person);
-  const add = (kind: 'card' | 'payout_account') =>
+  const add = (kind: MethodKind) =>
     call('savePaymentMethod', { kind, token: issueToken({ kind, customer: id }) });
 
   await call('changePassword', { password: TEST_PASSWORD });

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { ATTESTATION, canonicalEmail, TERMS_VERSION, type Point } from '@quadhop/contract';
+import { ATTESTATION, canonicalEmail, TERMS_VERSION, type MethodKind, type Point } from '@quadhop/contract';
 import type { CreationAttributes } from 'sequelize';
 import type { Behavior } from '../../dev/payments';
 import { Campus, Place, User } from '../../mobile/backend/src/models';
@@ -68,7 +68,7 @@ export async function makeUser(
   });
   const token = await startSession(user.id);
   const call = apiClient(server.url, token);
-  const use = (kind: 'card' | 'payout_account') => (behavior: Behavior) =>
+  const use = (kind: MethodKind) => (behavior: Behavior) =>
     call('savePaymentMethod', {
       kind,
       token: server.sandbox.issueToken({ kind, customer: user.id, behavior }),

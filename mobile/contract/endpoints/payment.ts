@@ -1,24 +1,22 @@
 import { z } from 'zod';
-import { Me } from '../schemas/account';
+import { Me, MethodKind } from '../schemas/account';
 import { EarningTotals, EarningView, PayoutView } from '../schemas/earning';
 import { field, Keyed, pageOf, PageQuery } from '../schemas/fields';
 import type { EndpointTable } from './endpoint';
-
-const kind = z.enum(['card', 'payout_account']);
 
 export const paymentEndpoints = {
   startPaymentSetup: {
     method: 'post',
     path: '/payment-methods/setup',
     summary: 'Get the provider’s page, which ends at `returnUrl?token=…`',
-    input: z.object({ kind, returnUrl: field.line(500).pipe(z.url()) }),
+    input: z.object({ kind: MethodKind, returnUrl: field.line(500).pipe(z.url()) }),
     output: z.object({ url: z.string() }),
   },
   savePaymentMethod: {
     method: 'put',
     path: '/payment-methods',
     summary: 'Make that token your card or payout account',
-    input: z.object({ kind, token: field.line(200, 'Give the token') }),
+    input: z.object({ kind: MethodKind, token: field.line(200, 'Give the token') }),
     output: Me,
   },
   removeCard: { method: 'delete', path: '/payment-methods/card', summary: 'Forget your card', output: Me },

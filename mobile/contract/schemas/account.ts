@@ -16,6 +16,9 @@ export const NotificationSettings = z.object({
 });
 export type NotificationSettings = z.infer<typeof NotificationSettings>;
 
+export const MethodKind = z.enum(['card', 'payout_account']);
+export type MethodKind = z.infer<typeof MethodKind>;
+
 export const PaymentMethodView = z.object({
   brand: z.string(),
   last4: z.string(),

@@ -1,21 +1,21 @@
 import { useRef } from 'react';
 import type { GestureResponderEvent, ViewProps } from 'react-native';
-import { gapBetween, type Spot } from '@/components/map/camera';
+import { gapBetween, type ScreenPoint } from '@/components/map/camera';
 
 /** A finger that travels less than this has tapped. */
 const TAP_SLOP = 8;
 
 interface Gestures {
-  onTap?(spot: Spot): void;
-  onDrag(by: Spot): void;
+  onTap?(spot: ScreenPoint): void;
+  onDrag(by: ScreenPoint): void;
   onPinch(factor: number): void;
 }
 
-const fingersOf = ({ nativeEvent }: GestureResponderEvent): Spot[] =>
+const fingersOf = ({ nativeEvent }: GestureResponderEvent): ScreenPoint[] =>
   nativeEvent.touches.map(({ pageX, pageY }) => ({ x: pageX, y: pageY }));
 
 export function useGestures({ onTap, onDrag, onPinch }: Gestures): ViewProps {
-  const touch = useRef<{ fingers: Spot[]; moved: boolean }>({ fingers: [], moved: false });
+  const touch = useRef<{ fingers: ScreenPoint[]; moved: boolean }>({ fingers: [], moved: false });
   return {
     onStartShouldSetResponder: () => true,
     onResponderTerminationRequest: () => false,

@@ -6,7 +6,7 @@ import { useIsModalOpen } from '@/context/DialogContext';
 import { useAccount } from '@/context/SessionContext';
 import { useRefresh } from '@/hooks/useApiQuery';
 import { useLiveEvent } from '@/hooks/useLiveEvent';
-import { NotificationTarget, openNotification } from './actions';
+import { isShowing, NotificationTarget, openNotification } from './actions';
 
 /** As a query it waits for a connection and is retried, and nothing else depends on how it ends. */
 function usePushRegistration() {
@@ -55,10 +55,8 @@ export function Notifications() {
   usePushRegistration();
   useOpenTapped();
 
-  function isReadingChat(id: string | null) {
-    const { name, params = {} } = navigation?.getCurrentRoute() ?? {};
-    return focusManager.isFocused() && name === 'Chat' && 'id' in params && params.id === id;
-  }
+  const isReadingChat = (id: string | null) =>
+    focusManager.isFocused() && isShowing(navigation, 'Chat', { id });
 
   useLiveEvent('notification:new', ({ alert, title, body, opens, orderId }) => {
     if (!alert || (opens === 'chat' && isReadingChat(orderId))) return;

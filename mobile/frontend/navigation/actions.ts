@@ -1,7 +1,7 @@
 import { NotificationView } from '@quadhop/contract';
 import { CommonActions, StackActions, type NavigationAction } from '@react-navigation/native';
 import type { z } from 'zod';
-import type { TabParams } from './params';
+import type { RootParams, TabParams } from './params';
 
 interface Navigation {
   dispatch(action: NavigationAction): void;
@@ -14,6 +14,18 @@ export function openTab<Name extends keyof TabParams>(
   params?: TabParams[Name],
 ): void {
   navigation.dispatch(StackActions.popTo('Tabs', { screen, params }));
+}
+
+/** Whether this screen is on top, with at least these parameters. */
+export function isShowing(
+  navigation: { getCurrentRoute(): { name: string; params?: object } | undefined } | undefined,
+  screen: keyof RootParams | keyof TabParams,
+  wanted: object = {},
+): boolean {
+  const { name, params = {} } = navigation?.getCurrentRoute() ?? {};
+  return (
+    name === screen && Object.entries(wanted).every(([key, value]) => Reflect.get(params, key) === value)
+  );
 }
 
 export const NotificationTarget = NotificationView.pick({ opens: true, orderId: true });

@@ -1,5 +1,6 @@
 import { formatPhone } from '@quadhop/contract';
 import { Campus, type User } from '../models';
+import { listFacts } from '../presenters/facts';
 import { whyNotApplied } from '../services/couriers/review';
 import { unseal } from '../services/secrets';
 
@@ -17,7 +18,7 @@ function studentIdOf({ studentIdSealed, studentIdLast4 }: User): string | null {
 
 export async function describeCourier(user: User): Promise<string> {
   const { payoutAccount, attestedAt, ratingCount } = user;
-  const facts = {
+  return listFacts({
     Name: user.name,
     Email: user.email,
     Phone: formatPhone(user.phone),
@@ -31,8 +32,5 @@ export async function describeCourier(user: User): Promise<string> {
     Photo: user.photoId ? 'added' : 'none',
     Deliveries: String(user.deliveryCount),
     Rating: ratingCount > 0 && `${(user.ratingSum / ratingCount).toFixed(1)} from ${ratingCount}`,
-  };
-  return Object.entries(facts)
-    .flatMap(([label, value]) => (value ? `${label}: ${value}` : []))
-    .join('\n');
+  });
 }

@@ -1,4 +1,4 @@
-export type MethodKind = 'card' | 'payout_account';
+import type { MethodKind } from '@quadhop/contract';
 
 /** What the provider says of a token. It never includes a card or account number. */
 export interface PaymentMethodDetails {

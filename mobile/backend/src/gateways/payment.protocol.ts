@@ -1,3 +1,4 @@
+import { MethodKind } from '@quadhop/contract';
 import { z } from 'zod';
 import type { PaymentMethodDetails, PaymentOutcome, PaymentRequest } from './payment.gateway';
 
@@ -5,15 +6,14 @@ import type { PaymentMethodDetails, PaymentOutcome, PaymentRequest } from './pay
 
 const id = z.string().min(1).max(200);
 const amountCents = z.int().positive();
-const methodKind = z.enum(['card', 'payout_account']);
 const pageUrl = z.url({ protocol: /^https?$/ });
 
-export const setupRequest = z.object({ kind: methodKind, customer: id, returnUrl: z.url().max(2000) });
+export const setupRequest = z.object({ kind: MethodKind, customer: id, returnUrl: z.url().max(2000) });
 
 export const setupAnswer = z.object({ url: pageUrl });
 
 export const methodAnswer = z.object({
-  kind: methodKind,
+  kind: MethodKind,
   customer: id,
   brand: z.string().min(1).max(60),
   last4: z.string().regex(/^\d{4}$/),

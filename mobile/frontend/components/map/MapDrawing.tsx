@@ -2,7 +2,7 @@ import { centerOf, type DeliveryArea, type Point } from '@quadhop/contract';
 import Svg, { Circle, Line, Path, Text } from 'react-native-svg';
 import { fonts, useTheme } from '@/constants/theme';
 import type { MapCamera, MapPin, MapSize } from '@/services/tileMap';
-import { gapBetween, isInView, toSpot, type Spot } from './camera';
+import { gapBetween, isInView, toScreen, type ScreenPoint } from './camera';
 import { keptInside, LABEL_SIZE, labelAt, withoutOverlaps, type Label } from './labels';
 
 const PIN_SIZE = 22;
@@ -26,7 +26,7 @@ interface MapDrawingProps {
 }
 
 /** One path draws hundreds of dots. */
-function Dots({ spots, color, opacity }: { spots: Spot[]; color: string; opacity: number }) {
+function Dots({ spots, color, opacity }: { spots: ScreenPoint[]; color: string; opacity: number }) {
   const path = spots.map(({ x, y }) => `M${x.toFixed(1)} ${y.toFixed(1)}h0.1`).join('');
   return path ? (
     <Path d={path} stroke={color} strokeOpacity={opacity} strokeWidth={DOT_SIZE} strokeLinecap="round" />
@@ -34,7 +34,7 @@ function Dots({ spots, color, opacity }: { spots: Spot[]; color: string; opacity
 }
 
 /** Beside the middle of a line, clear of it whichever way it runs. */
-function besideLine(from: Spot, to: Spot): Spot {
+function besideLine(from: ScreenPoint, to: ScreenPoint): ScreenPoint {
   const length = (from.x <= to.x ? 1 : -1) * Math.max(1, gapBetween(from, to));
   return {
     x: (from.x + to.x) / 2 + (30 * (to.y - from.y)) / length,
@@ -45,7 +45,7 @@ function besideLine(from: Spot, to: Spot): Spot {
 /** The map without tiles: the campus's boundary and places, and the pins. */
 export function MapDrawing({ pins, places, area, distance, camera, size }: MapDrawingProps) {
   const { colors, tones } = useTheme();
-  const placed = <T extends Point>(point: T) => ({ ...point, ...toSpot(point, camera, size) });
+  const placed = <T extends Point>(point: T) => ({ ...point, ...toScreen(point, camera, size) });
 
   const marks = pins.map(placed);
   const dots = places.map(placed).filter((dot) => isInView(dot, size));

@@ -7,7 +7,7 @@ import { makeStyles, space } from '@/constants/theme';
 import { useDevice } from '@/context/DeviceContext';
 import { useGestures } from '@/hooks/useGestures';
 import type { MapPin, MapSize } from '@/services/tileMap';
-import { fit, gapBetween, heartOf, isInView, pan, toPoint, toSpot, zoom, type Spot } from './camera';
+import { fit, gapBetween, heartOf, isInView, pan, toPoint, toScreen, zoom, type ScreenPoint } from './camera';
 import { MapDrawing, type MapPlace } from './MapDrawing';
 
 /** A tap this near a place's dot means that place. */
@@ -48,11 +48,11 @@ export function MapSurface<Place extends MapPlace>({
   const [followed, setFollowed] = useState(positions);
   if (followed !== positions) {
     setFollowed(positions);
-    if (pins.some((pin) => !isInView(toSpot(pin, camera, size), size))) steer(fitted);
+    if (pins.some((pin) => !isInView(toScreen(pin, camera, size), size))) steer(fitted);
   }
 
-  function pickAt(spot: Spot) {
-    const reach = (place: Place) => gapBetween(spot, toSpot(place, camera, size));
+  function pickAt(spot: ScreenPoint) {
+    const reach = (place: Place) => gapBetween(spot, toScreen(place, camera, size));
     const [place] = places.filter((near) => reach(near) <= SNAP).sort((a, b) => reach(a) - reach(b));
     onPick?.(place ? { lat: place.lat, lng: place.lng } : toPoint(spot, camera, size), place);
   }

@@ -3,7 +3,7 @@ import { distanceMeters } from '@quadhop/contract';
 import { act, render, screen } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { DeviceProvider } from '@/context/DeviceContext';
-import { fit, isInView, toPoint, toSpot } from './camera';
+import { fit, isInView, toPoint, toScreen } from './camera';
 import { MapDrawing } from './MapDrawing';
 import { MapView } from './MapView';
 
@@ -23,7 +23,7 @@ function show(map, TileMap = null) {
 }
 
 const drawing = () => screen.UNSAFE_queryByType(MapDrawing);
-const spotOf = (point) => toSpot(point, drawing().props.camera, size);
+const spotOf = (point) => toScreen(point, drawing().props.camera, size);
 
 /** Each frame lists where the fingers are. */
 function touch(...frames) {
@@ -46,7 +46,7 @@ test('a fitted map shows every pin, and a tap on one finds its place again', () 
       const points = steps.map(([north, east]) => ({ lat: lat + north, lng: lng + east }));
       const camera = fit(points, size);
       for (const point of points) {
-        const spot = toSpot(point, camera, size);
+        const spot = toScreen(point, camera, size);
         expect(isInView(spot, size)).toBe(true);
         expect(distanceMeters(toPoint(spot, camera, size), point)).toBe(0);
       }

@@ -9,7 +9,7 @@ const STREET_LEVEL = 1.2;
 /** Room for a pin and its label at each edge. */
 const MARGIN = { x: 64, y: 36 };
 
-export interface Spot {
+export interface ScreenPoint {
   x: number;
   y: number;
 }
@@ -20,7 +20,7 @@ export function degreesPerPoint({ center, metersPerPoint }: MapCamera): Point {
   return { lat, lng: lat / Math.cos((center.lat * Math.PI) / 180) };
 }
 
-export function toSpot(point: Point, camera: MapCamera, size: MapSize): Spot {
+export function toScreen(point: Point, camera: MapCamera, size: MapSize): ScreenPoint {
   const step = degreesPerPoint(camera);
   return {
     x: size.width / 2 + (point.lng - camera.center.lng) / step.lng,
@@ -28,12 +28,12 @@ export function toSpot(point: Point, camera: MapCamera, size: MapSize): Spot {
   };
 }
 
-export function toPoint(spot: Spot, camera: MapCamera, size: MapSize): Point {
+export function toPoint(spot: ScreenPoint, camera: MapCamera, size: MapSize): Point {
   return pan(camera, { x: size.width / 2 - spot.x, y: size.height / 2 - spot.y }).center;
 }
 
 /** The camera after the ground is dragged by `drag`. */
-export function pan(camera: MapCamera, drag: Spot): MapCamera {
+export function pan(camera: MapCamera, drag: ScreenPoint): MapCamera {
   const step = degreesPerPoint(camera);
   return {
     ...camera,
@@ -66,7 +66,7 @@ export function heartOf(center: Point, places: readonly Point[]): Point[] {
   return [center, ...byDistance.slice(0, Math.ceil(places.length * 0.8))];
 }
 
-export const isInView = ({ x, y }: Spot, size: MapSize) =>
+export const isInView = ({ x, y }: ScreenPoint, size: MapSize) =>
   x >= 0 && y >= 0 && x <= size.width && y <= size.height;
 
-export const gapBetween = (a: Spot, b: Spot) => Math.hypot(a.x - b.x, a.y - b.y);
+export const gapBetween = (a: ScreenPoint, b: ScreenPoint) => Math.hypot(a.x - b.x, a.y - b.y);

@@ -1,5 +1,5 @@
 import type { MapSize } from '@/services/tileMap';
-import type { Spot } from './camera';
+import type { ScreenPoint } from './camera';
 
 export const LABEL_SIZE = 12;
 /** SVG cannot measure text, so its width is estimated from Inter's average letter. */
@@ -9,13 +9,13 @@ const LONGEST = 26;
 const EDGE = 6;
 
 /** Centered on its spot. */
-export interface Box extends Spot, MapSize {}
+export interface Box extends ScreenPoint, MapSize {}
 
 export interface Label extends Box {
   text: string;
 }
 
-export function labelAt(name: string, spot: Spot): Label {
+export function labelAt(name: string, spot: ScreenPoint): Label {
   const letters = [...name];
   const text =
     letters.length > LONGEST

@@ -11,8 +11,6 @@ export interface End {
   phone: string | undefined;
 }
 
-export const END_ICONS = { pickup: 'circle', dropoff: 'map-pin', return: 'corner-up-left' } as const;
-
 export const ordererName = (job: JobView): string =>
   job.orderer?.firstName ?? i18n.t('courier:job.theOrderer');
 

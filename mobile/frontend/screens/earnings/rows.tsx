@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/cards';
 import { Badge, Text } from '@/components/ui';
-import { orderTypeIcons } from '@/constants/orderTypes';
+import { TYPE_ICONS } from '@/constants/icons';
 import { formatDayAndTime, formatTime } from '@/services/time';
 import { dotted } from '@/services/words';
 
@@ -36,7 +36,7 @@ export function EarningRow({ earning }: { earning: EarningView }) {
   const earnedCents = earning.feeShareCents + earning.tipCents - earning.recoveredCents;
   return (
     <ListRow
-      icon={orderTypeIcons[earning.orderType]}
+      icon={TYPE_ICONS[earning.orderType]}
       title={dotted(earning.dropoffName, formatTime(earning.createdAt))}
       subtitle={explain(t, earning)}
       trailing={

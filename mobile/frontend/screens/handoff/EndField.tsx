@@ -6,6 +6,7 @@ import { Card, InfoRow } from '@/components/cards';
 import { FieldError, FormField } from '@/components/forms';
 import { spotLabel, SpotPicker } from '@/components/places';
 import { Button, Column, Sheet } from '@/components/ui';
+import { END_ICONS } from '@/constants/icons';
 import { dotted } from '@/services/words';
 import type { RequestForm } from '../request/draft';
 import { contactInputs } from './contactInputs';
@@ -27,7 +28,7 @@ export function EndField({ form, party }: { form: RequestForm; party: Party }) {
 
   const own = party === ordererIs;
   const label = t(`end.${party}.label`);
-  const icon = party === 'sender' ? 'circle' : 'map-pin';
+  const icon = END_ICONS[end];
   const place = spot.value && spotLabel(spot.value);
   const person = own ? place && t('end.you') : name.trim();
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, ListRow } from '@/components/cards';
 import { Badge, Column, IconCircle, Row, Text } from '@/components/ui';
-import { orderTypeIcons } from '@/constants/orderTypes';
+import { TYPE_ICONS } from '@/constants/icons';
 import { space } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { isStarted } from '@/screens/request/draft';
@@ -22,21 +22,14 @@ function Tile({ type, wide }: { type: OrderType; wide?: boolean }) {
   if (wide) {
     return (
       <Card label={label} onPress={open} style={styles.wide}>
-        <ListRow
-          gradient
-          chevron
-          icon={orderTypeIcons[type]}
-          title={title}
-          subtitle={hint}
-          trailing={badge}
-        />
+        <ListRow gradient chevron icon={TYPE_ICONS[type]} title={title} subtitle={hint} trailing={badge} />
       </Card>
     );
   }
   return (
     <Card label={label} onPress={open} style={styles.tile}>
       <Row align="flex-start" justify="space-between" gap="xs">
-        <IconCircle gradient icon={orderTypeIcons[type]} />
+        <IconCircle gradient icon={TYPE_ICONS[type]} />
         {badge}
       </Row>
       <Column gap="none">

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, InfoRow } from '@/components/cards';
 import { spotLabel } from '@/components/places';
 import { Column, Photo, Row, Text } from '@/components/ui';
+import { END_ICONS } from '@/constants/icons';
 import { usePhotoSource } from '@/hooks/usePhotoSource';
 import { formatTime } from '@/services/time';
 
@@ -19,8 +20,16 @@ export function DetailsCard({ order }: { order: OrderView }) {
   return (
     <Card label={t('details.label')}>
       <InfoRow icon="file-text" label={t('details.items')} value={order.description} />
-      <InfoRow icon="circle" label={t('request:route.pickup.label')} value={spotLabel(order.pickup)} />
-      <InfoRow icon="map-pin" label={t('request:route.dropoff.label')} value={spotLabel(order.dropoff)} />
+      <InfoRow
+        icon={END_ICONS.pickup}
+        label={t('request:route.pickup.label')}
+        value={spotLabel(order.pickup)}
+      />
+      <InfoRow
+        icon={END_ICONS.dropoff}
+        label={t('request:route.dropoff.label')}
+        value={spotLabel(order.dropoff)}
+      />
       {!!order.readyAt && (
         <InfoRow icon="clock" label={t('details.ready')} value={formatTime(order.readyAt)} />
       )}

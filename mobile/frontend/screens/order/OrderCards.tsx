@@ -2,7 +2,7 @@ import { formatCents, type OrderSummary } from '@quadhop/contract';
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow } from '@/components/cards';
 import { Badge, Column, Icon, Row, SectionTitle, Strip, Text } from '@/components/ui';
-import { orderTypeIcons } from '@/constants/orderTypes';
+import { TYPE_ICONS } from '@/constants/icons';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useNow } from '@/hooks/useNow';
 import { formatDayAndTime } from '@/services/time';
@@ -17,7 +17,7 @@ function OrderRow({ order, onPress }: Props & { onPress?: () => void }) {
   const { t } = useTranslation('order');
   return (
     <ListRow
-      icon={orderTypeIcons[order.type]}
+      icon={TYPE_ICONS[order.type]}
       title={order.description}
       subtitle={t('orders.route', { from: order.pickup.name, to: order.dropoff.name })}
       lines={2}

@@ -1,3 +1,4 @@
+import type { MethodKind } from '@quadhop/contract';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { ListRow } from '@/components/cards';
@@ -9,7 +10,7 @@ import { usePaymentSetup } from '@/hooks/usePaymentSetup';
 import { methodName } from '@/services/words';
 
 /** A payout account can be replaced but not removed: money may still be owed to it. */
-export function PaymentRow({ kind }: { kind: 'card' | 'payout_account' }) {
+export function PaymentRow({ kind }: { kind: MethodKind }) {
   const { t } = useTranslation('account');
   const me = useMe();
   const dialog = useDialog();

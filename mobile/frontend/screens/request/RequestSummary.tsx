@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, InfoRow } from '@/components/cards';
 import { spotLabel, type ChosenSpot } from '@/components/places';
 import { Button } from '@/components/ui';
+import { END_ICONS } from '@/constants/icons';
 import { useNow } from '@/hooks/useNow';
 import { formatTime } from '@/services/time';
 import { dotted } from '@/services/words';
@@ -31,7 +32,7 @@ export function RequestSummary({ values, locked, onEdit }: RequestSummaryProps) 
   return (
     <Card>
       <InfoRow
-        icon="circle"
+        icon={END_ICONS.pickup}
         label={t('route.pickup.label')}
         value={labelOf(values.pickup, 'sender')}
         trailing={
@@ -44,7 +45,11 @@ export function RequestSummary({ values, locked, onEdit }: RequestSummaryProps) 
           />
         }
       />
-      <InfoRow icon="map-pin" label={t('route.dropoff.label')} value={labelOf(values.dropoff, 'recipient')} />
+      <InfoRow
+        icon={END_ICONS.dropoff}
+        label={t('route.dropoff.label')}
+        value={labelOf(values.dropoff, 'recipient')}
+      />
       <InfoRow
         icon="file-text"
         label={t('checkout.items')}

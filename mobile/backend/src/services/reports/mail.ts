@@ -1,5 +1,6 @@
 import { formatCents } from '@quadhop/contract';
 import { Report, User, type ReportKind } from '../../models';
+import { listFacts } from '../../presenters/facts';
 import { runtime } from '../../runtime';
 
 const REPORT_TITLES: Record<ReportKind, string> = {
@@ -28,12 +29,11 @@ export async function mailReport(id: string): Promise<void> {
     Amount: report.amountCents === null ? null : formatCents(report.amountCents),
     Details: report.text,
   };
-  const lines = Object.entries(facts).flatMap(([label, value]) => (value ? `${label}: ${value}` : []));
   const { mail, settings } = runtime();
   await mail.send({
     id,
     to: settings.OPERATOR_EMAIL,
     subject: REPORT_TITLES[report.kind],
-    text: lines.join('\n'),
+    text: listFacts(facts),
   });
 }

@@ -7,6 +7,7 @@ import { useDevice } from '@/context/DeviceContext';
 import { useAccount } from '@/context/SessionContext';
 import { useLiveEvent } from '@/hooks/useLiveEvent';
 import { useCampus, useMe } from '@/hooks/useMe';
+import { isShowing } from '@/navigation/actions';
 import { onListChange, openJobsQuery } from '@/services/jobs/openJobs';
 import { useMyJobs } from '../hooks/useMyJobs';
 
@@ -27,10 +28,10 @@ export function OpenJobsFeed() {
     );
   }, [account, campusId]);
 
-  function isWatchingList() {
-    const { name, params = {} } = navigation?.getCurrentRoute() ?? {};
-    return focusManager.isFocused() && name === 'Courier' && !('list' in params && params.list === 'mine');
-  }
+  const isWatchingList = () =>
+    focusManager.isFocused() &&
+    isShowing(navigation, 'Courier') &&
+    !isShowing(navigation, 'Courier', { list: 'mine' });
 
   useLiveEvent('job:listed', ({ payoutCents, pickup, dropoff }) => {
     const free = jobs.length < LIMITS.activeJobs && hasPassed(me.acceptsPausedUntil ?? 0, Date.now());

@@ -3,7 +3,7 @@ import { use, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDialog, useIsModalOpen } from '@/context/DialogContext';
 import { useStored } from '@/hooks/useStored';
-import { openNotification } from '@/navigation/actions';
+import { isShowing, openNotification } from '@/navigation/actions';
 import { haptics } from '@/services/haptics';
 import { MOVES, type Move } from '@/services/jobs/moves';
 
@@ -18,8 +18,7 @@ export function RefusalAlerts() {
 
   const tell = useEffectEvent(async (move: Move) => {
     haptics.error();
-    const { name, params = {} } = navigation?.getCurrentRoute() ?? {};
-    if (name === 'Job' && 'id' in params && params.id === move.jobId) return;
+    if (isShowing(navigation, 'Job', { id: move.jobId })) return;
     const wanted = await dialog.confirm({
       icon: 'alert-circle',
       title: t(`sync.refused.${move.kind}`),

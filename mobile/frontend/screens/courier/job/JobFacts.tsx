@@ -4,9 +4,9 @@ import { Card, InfoRow } from '@/components/cards';
 import { TripMap } from '@/components/order';
 import { spotLabel } from '@/components/places';
 import { Photo, Row } from '@/components/ui';
-import { orderTypeIcons } from '@/constants/orderTypes';
+import { END_ICONS, TYPE_ICONS } from '@/constants/icons';
 import { dotted } from '@/services/words';
-import { END_ICONS, ordererName } from '../ends';
+import { ordererName } from '../ends';
 import { useJobPhoto } from '../hooks/useJobPhoto';
 
 interface FactsProps {
@@ -27,7 +27,7 @@ export function Items({ job, atPickup = false }: FactsProps) {
   return (
     <Card>
       <InfoRow
-        icon={orderTypeIcons[job.type]}
+        icon={TYPE_ICONS[job.type]}
         label={dotted(t(atPickup ? 'job.items' : 'job.carrying'), job.itemSize && t(`size.${job.itemSize}`))}
         value={job.description}
       />

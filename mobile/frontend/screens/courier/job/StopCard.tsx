@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Card, InfoRow } from '@/components/cards';
 import { spotLabel } from '@/components/places';
 import { IconButton, Row } from '@/components/ui';
+import { END_ICONS } from '@/constants/icons';
 import { useDevice } from '@/context/DeviceContext';
 import { useDialog } from '@/context/DialogContext';
 import { PresenceStrip } from '@/screens/handoff/PresenceStrip';
 import { formatTime } from '@/services/time';
 import { dotted, ratingOf } from '@/services/words';
-import { END_ICONS, type End } from '../ends';
+import type { End } from '../ends';
 
 export function StopCard({ job, end: { kind, party, spot, name, phone } }: { job: JobView; end: End }) {
   const { t } = useTranslation('courier');

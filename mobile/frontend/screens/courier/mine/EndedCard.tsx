@@ -2,7 +2,7 @@ import type { EndedJob } from '@quadhop/contract';
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow } from '@/components/cards';
 import { Badge } from '@/components/ui';
-import { orderTypeIcons } from '@/constants/orderTypes';
+import { TYPE_ICONS } from '@/constants/icons';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { formatAgo } from '@/services/time';
 import { dotted } from '@/services/words';
@@ -22,7 +22,7 @@ export function EndedCard({ job, now }: { job: EndedJob; now: number }) {
     <Card onPress={() => navigation.navigate('Job', { id })}>
       <ListRow
         chevron={!badge}
-        icon={orderTypeIcons[job.type]}
+        icon={TYPE_ICONS[job.type]}
         tone={job.ending === 'delivered' ? 'success' : 'neutral'}
         title={t('trip', { pickupName, dropoffName })}
         subtitle={dotted(t(`ending.${ending}`), formatAgo(job.endedAt, now))}

@@ -6,13 +6,13 @@ import { Card, InfoRow, ListRow } from '@/components/cards';
 import { spotLabel } from '@/components/places';
 import { Badge, Button, PhotoViewer, Row, Text } from '@/components/ui';
 import { circle } from '@/components/ui/IconCircle';
-import { orderTypeIcons } from '@/constants/orderTypes';
+import { END_ICONS, TYPE_ICONS } from '@/constants/icons';
 import { useTheme } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { PresenceStrip } from '@/screens/handoff/PresenceStrip';
 import { formatTime } from '@/services/time';
 import { dotted } from '@/services/words';
-import { END_ICONS, taskAt } from '../ends';
+import { taskAt } from '../ends';
 import { useJobPhoto } from '../hooks/useJobPhoto';
 import type { Stop } from '../hooks/useStops';
 
@@ -78,7 +78,7 @@ export function NextStop({ stop: { job, end } }: { stop: Stop }) {
         <InfoRow icon={END_ICONS[end.kind]} label={t(`end.${end.kind}`)} value={place} />
       )}
       <InfoRow
-        icon={orderTypeIcons[job.type]}
+        icon={TYPE_ICONS[job.type]}
         label={t(`common:orderType.${job.type}`)}
         value={job.description}
         lines={2}

@@ -3,10 +3,9 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, InfoRow, ListRow } from '@/components/cards';
 import { Badge, Button, Column, Row, Text } from '@/components/ui';
-import { orderTypeIcons } from '@/constants/orderTypes';
+import { END_ICONS, TYPE_ICONS } from '@/constants/icons';
 import { formatTime } from '@/services/time';
 import { dotted } from '@/services/words';
-import { END_ICONS } from '../ends';
 
 const ON_YOUR_WAY_MINUTES = 5;
 /** Longer names get a line each. */
@@ -44,7 +43,7 @@ export const JobCard = memo(function JobCard(props: JobCardProps) {
   return (
     <Card label={t('typedTrip', { type, pickupName: card.pickup.name, dropoffName: card.dropoff.name })}>
       <ListRow
-        icon={orderTypeIcons[card.type]}
+        icon={TYPE_ICONS[card.type]}
         title={type}
         subtitle={dotted(
           formatDistance(card.distanceMeters),

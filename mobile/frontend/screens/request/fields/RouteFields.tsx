@@ -6,6 +6,7 @@ import { Card, InfoRow } from '@/components/cards';
 import { FieldError } from '@/components/forms';
 import { spotLabel, SpotPicker } from '@/components/places';
 import { Column } from '@/components/ui';
+import { END_ICONS } from '@/constants/icons';
 import type { RequestForm } from '../draft';
 
 const usualPickup: Partial<Record<OrderType, PlaceKind>> = {
@@ -22,7 +23,7 @@ function EndField({ form, end }: { form: RequestForm; end: 'pickup' | 'dropoff' 
   return (
     <Column gap="xs">
       <InfoRow
-        icon={end === 'pickup' ? 'circle' : 'map-pin'}
+        icon={END_ICONS[end]}
         label={t(`route.${end}.label`)}
         value={field.value && spotLabel(field.value)}
         placeholder={t(`route.${end}.placeholder`)}
