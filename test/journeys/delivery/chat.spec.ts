@@ -128,3 +128,17 @@ test('a chat of 1,000 messages opens at the newest, pages back, and draws only a
   await write(page, 'Back to the present');
   await expect(bubble(page, 'Sent: Back to the present')).toBeInViewport();
 });
+
+test('a half-written message outlasts a look at the order', async ({ server, open }) => {
+  const { orderer, courier } = await makePair(server);
+  await orderAt('accepted', orderer, courier);
+  const page = await open(orderer);
+  const leaveAndReturn = () => goBack(page).then(() => button(page, /^Chat/).click());
+  await openChat(page);
+  await textbox(page, 'Message').fill('I am on the steps');
+  await leaveAndReturn();
+  await button(page, 'Send').click();
+  await leaveAndReturn();
+  await expect(bubbles(page)).toContainText(['I am on the steps']);
+  await expect(textbox(page, 'Message')).toHaveValue('');
+});

@@ -66,7 +66,7 @@ function Chat({ id }: { id: string }) {
       footer={
         order &&
         (open ? (
-          <Composer role={role} onSend={sendAndFollow} />
+          <Composer orderId={id} role={role} onSend={sendAndFollow} />
         ) : (
           <Strip tone="neutral" icon="lock" text={t('chat.closed')} />
         ))

@@ -1,19 +1,26 @@
 import { field, LIMITS } from '@quadhop/contract';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { TextField } from '@/components/forms';
 import { Button, Column, IconButton, Row } from '@/components/ui';
 import { sizes, space } from '@/constants/theme';
+import { useTypedMessage } from './useTypedMessage';
 
 const MessageBody = field.text(LIMITS.messageChars);
 
 /** Taps this close together, with nothing typed in between, are one tap. */
 const REPEAT_MS = 3000;
 
-export function Composer({ role, onSend }: { role: 'orderer' | 'courier'; onSend(body: string): void }) {
+interface ComposerProps {
+  orderId: string;
+  role: 'orderer' | 'courier';
+  onSend(body: string): void;
+}
+
+export function Composer({ orderId, role, onSend }: ComposerProps) {
   const { t } = useTranslation('order');
-  const [typed, setTyped] = useState('');
+  const [typed, setTyped] = useTypedMessage(orderId);
   const last = useRef<{ body: string; at: number }>(null);
   const { data: body, error } = MessageBody.safeParse(typed);
   const quickReplies = Object.values(t(`chat.${role}`, { returnObjects: true }));
