@@ -11,6 +11,7 @@ import { needsAttention } from '@/screens/order/turn';
 import { useOrders } from '@/screens/order/useOrders';
 import { ClosedCampusStrip } from '@/screens/request/ClosedCampusStrip';
 import { InboxBell } from './InboxBell';
+import { JobsUnderWay } from './JobsUnderWay';
 import { RequestTiles } from './RequestTiles';
 
 const REPEATS_SHOWN = 3;
@@ -48,6 +49,7 @@ export function HomeScreen({ navigation }: TabProps<'Home'>) {
           }
         />
       ))}
+      <JobsUnderWay onPress={() => navigation.navigate('Courier', { list: 'mine' })} />
       <ActiveOrders title={t('home.urgent')} orders={active.filter(needsAttention)} />
       <RequestTiles />
       <ActiveOrders title={t('home.active')} orders={active.filter((order) => !needsAttention(order))} />

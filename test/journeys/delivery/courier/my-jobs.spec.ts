@@ -145,3 +145,16 @@ test('very long names push no button off a small phone', async ({ server, open }
   for (const label of [/^Chat with/, 'Directions', /^Call/, /^Text/, 'Delivered']) await expectWhole(label);
   await shot(page, 'job-long');
 });
+
+test('a courier who opens the app halfway through a job is led back to it', async ({ server, open }) => {
+  const { orderer, courier } = await makePair(server);
+  await orderAt('picked_up', orderer, courier);
+  const page = await open(courier);
+  await shot(page, 'home-job-under-way');
+  await button(page, /^You have a job to finish/).click();
+  await button(page, 'Open job').click();
+  await markDelivered(page);
+  await button(page, 'Done').click();
+  await openTab(page, 'Home');
+  await expect(button(page, /^You have a job to finish/)).toBeHidden();
+});
