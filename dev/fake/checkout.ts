@@ -78,6 +78,11 @@ function peopleOf(request: OrderRequest, me: Me) {
   };
 }
 
+function placedWith(key: string, { world, user }: Caller) {
+  const order = world.orders.find(({ orderer, checkoutKey }) => orderer === user && checkoutKey === key);
+  return order ? orderView(order) : null;
+}
+
 export const checkoutRoutes: Routes = {
   quote: tripOf,
 
@@ -85,6 +90,8 @@ export const checkoutRoutes: Routes = {
     user.photoIds.add(id);
     return DONE;
   },
+
+  findCheckout: ({ id }, caller) => ({ order: placedWith(id, caller) }),
 
   createOrder(request, caller) {
     const { world, user } = caller;
@@ -99,6 +106,7 @@ export const checkoutRoutes: Routes = {
     const order: Order = {
       campus: campusOf(user),
       orderer: user,
+      checkoutKey: request.key,
       messages: [],
       stars: new Map(),
       view: {

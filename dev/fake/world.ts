@@ -29,6 +29,7 @@ export interface Order {
   view: OrderView;
   campus: CampusView;
   orderer: User;
+  checkoutKey: string;
   courier?: User;
   messages: (Omit<MessageView, 'mine'> & { sender: User })[];
   stars: Map<User, number>;

@@ -74,6 +74,17 @@ export const PERMISSIONS = {
 
   quote: own(trip),
   createOrder: own({ ...trip, type: 'dining', description: 'Soup', holdCents: 400 }),
+  findCheckout: own(async ({ orderer }) => {
+    const id = key();
+    await orderer.call('createOrder', {
+      ...trip,
+      key: id,
+      type: 'dining',
+      description: 'Blue door',
+      holdCents: 400,
+    });
+    return { id };
+  }),
   listOrders: own({ scope: 'active' }),
   getOrder: only(['orderer']),
   cancelOrder: only(['orderer'], alone({ chargeCents: 200 })),

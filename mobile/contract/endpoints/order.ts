@@ -21,6 +21,12 @@ export const orderEndpoints = {
     input: OrderRequest,
     output: OrderView,
   },
+  findCheckout: {
+    method: 'get',
+    path: '/checkouts/:id',
+    summary: 'Find the order that your checkout with this key made, if it made one',
+    output: z.object({ order: OrderView.nullable() }),
+  },
   listOrders: {
     method: 'get',
     path: '/orders',

@@ -95,12 +95,15 @@ test('three taps, a lost reply, a restart and a retry make one order and one hol
     await route.fetch();
     await route.abort();
   });
+  await expect(button(page, 'Place order')).toBeEnabled();
   await button(page, 'Place order').evaluate((element) => [1, 2, 3].forEach(() => element.click()));
   await expect(page.getByText('Your last try got no answer')).toBeVisible();
   await shot(page, 'checkout-unanswered');
   expect(await activeOrders(orderer)).toHaveLength(1);
 
   await page.unrouteAll();
+  // The retry comes before Home has heard what became of the first try.
+  await page.route(`${server.url}/api/**/checkouts/*`, () => undefined);
   await restart(page);
   await startRequest(page, 'Dining hall');
   await goToCheckout(page);

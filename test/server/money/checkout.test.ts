@@ -184,3 +184,14 @@ describe('when the bank wants the payment confirmed', () => {
     expect(ledger()).toMatchObject({ held: 800, released: 400, openHolds: 1 });
   });
 });
+
+test('asking what became of a checkout places nothing, and answers only its orderer', async () => {
+  const { orderer, courier } = await makePair(server);
+  const request = await orderRequest(orderer);
+  const foundBy = async (person) => (await person.call('findCheckout', { id: request.key })).order;
+  expect(await foundBy(orderer)).toBeNull();
+
+  const { id } = await orderer.call('createOrder', request);
+  expect(await foundBy(orderer)).toMatchObject({ id });
+  expect(await foundBy(courier)).toBeNull();
+});

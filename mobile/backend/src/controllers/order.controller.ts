@@ -3,7 +3,7 @@ import { presentOrder, presentSummary } from '../presenters/order';
 import type { Viewer } from '../services/accounts/sessions';
 import { answerCost } from '../services/orders/answerCost';
 import { cancelOrder } from '../services/orders/cancel';
-import { checkout } from '../services/orders/checkout';
+import { checkout, findCheckout } from '../services/orders/checkout';
 import { quote } from '../services/orders/quote';
 import { rateOrder } from '../services/orders/rate';
 import { readOrder, readOrders } from '../services/orders/read';
@@ -23,6 +23,10 @@ export const orderController = {
   },
   createOrder: async ({ viewer, input }) =>
     showOrder({ viewer, input: { id: await checkout(viewer, input) } }),
+  async findCheckout({ viewer, input }) {
+    const id = await findCheckout(viewer, input.id);
+    return { order: id ? await showOrder({ viewer, input: { id } }) : null };
+  },
   listOrders: async ({ viewer, input }) => toPage(await readOrders(viewer.id, input), input, presentSummary),
   getOrder: showOrder,
   cancelOrder: thenOrder(cancelOrder),

@@ -7,6 +7,7 @@ import { TYPE_ICONS } from '@/constants/icons';
 import { space } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { isStarted } from '@/screens/request/draft';
+import { SettleDraft } from '@/screens/request/SettleDraft';
 import { useDraft } from '@/screens/request/useDraft';
 
 function Tile({ type, wide }: { type: OrderType; wide?: boolean }) {
@@ -15,7 +16,12 @@ function Tile({ type, wide }: { type: OrderType; wide?: boolean }) {
   const { draft } = useDraft(type);
   const title = t(`common:orderType.${type}`);
   const hint = t(`home.tile.${type}`);
-  const badge = draft && isStarted(draft.values) && <Badge tone="warning" label={t('home.draft')} />;
+  const badge = draft && isStarted(draft.values) && (
+    <>
+      <Badge tone="warning" label={t('home.draft')} />
+      {draft.unanswered && <SettleDraft draft={draft} />}
+    </>
+  );
   const label = [title, hint, badge && t('home.draft')].filter(Boolean).join('. ');
   const open = () => navigation.navigate('NewRequest', { type });
 

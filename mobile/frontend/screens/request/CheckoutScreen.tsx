@@ -6,6 +6,7 @@ import { Card } from '@/components/cards';
 import { Header, Screen } from '@/components/navigation';
 import { CardRow, DebtCard, HoldRows, needsAnotherCard, TipPicker } from '@/components/payment';
 import { EmptyState, SectionTitle, Strip } from '@/components/ui';
+import { useJustShown } from '@/hooks/useJustShown';
 import { useLocations } from '@/hooks/useLocations';
 import { useCampus, useMe } from '@/hooks/useMe';
 import { useOnline } from '@/hooks/useOnline';
@@ -76,6 +77,8 @@ function Checkout({ header, draft, values, formQuote, onEdit }: CheckoutProps) {
   const { card, debts } = useMe();
   const campus = useCampus();
   const online = useOnline();
+  // "Place order" appears under the finger that tapped "Go to checkout".
+  const justShown = useJustShown();
   const scroller = useRef<ScrollView>(null);
   const { data: locations = [] } = useLocations();
   const { change } = useDraft(values.type);
@@ -101,7 +104,7 @@ function Checkout({ header, draft, values, formQuote, onEdit }: CheckoutProps) {
   const placing = {
     label: t('checkout.place'),
     busy: isPending,
-    disabled: !online || !campus.active || tipUnreadable || debts.length > 0,
+    disabled: justShown || !online || !campus.active || tipUnreadable || debts.length > 0,
     onPress: () => place(orderRequest(draft.key, values, price, locations)),
   };
   const addingCard = {

@@ -10,7 +10,8 @@ import {
 } from '@quadhop/contract';
 import type { Price } from '@/components/payment/HoldRows';
 import { isSameSpot, spotAtLocation, type ChosenSpot } from '@/components/places/spot';
-import type { RequestValues } from './draft';
+import type { Draft, RequestValues } from './draft';
+import { TypedEstimate } from './requestRules';
 
 export type FinishedValues = RequestValues & { pickup: ChosenSpot; dropoff: ChosenSpot };
 
@@ -77,7 +78,8 @@ function isAt(spot: Spot, asked: SpotInput): boolean {
 
 /** A repeated key gets the first order back, whatever was edited in between. */
 export function fulfills(order: OrderView, args: Args<'createOrder'>): boolean {
-  const request = OrderRequest.parse(args);
+  const request = OrderRequest.safeParse(args).data;
+  if (!request) return false;
   const readyAt = request.readyAt && request.readyAt > order.createdAt ? request.readyAt : null;
   return (
     readyAt === order.readyAt &&
@@ -87,5 +89,15 @@ export function fulfills(order: OrderView, args: Args<'createOrder'>): boolean {
     request.photoIds.every((id) => order.attachments.some(({ url }) => url.endsWith(id))) &&
     isAt(order.pickup, request.pickup) &&
     isAt(order.dropoff, request.dropoff)
+  );
+}
+
+/** Whether a draft holds nothing that its order lacks. */
+export function isPlacedAs(order: OrderView, { key, values, tipCents }: Draft): boolean {
+  const { pickup, dropoff } = values;
+  const itemCostEstimateCents = TypedEstimate.safeParse(values.estimate).data ?? 0;
+  const price = { ...order, itemCostEstimateCents, tipCents };
+  return (
+    !!pickup && !!dropoff && fulfills(order, orderRequest(key, { ...values, pickup, dropoff }, price, []))
   );
 }

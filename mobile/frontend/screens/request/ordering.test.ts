@@ -64,6 +64,41 @@ test('a draft whose unanswered order has since ended is not passed off as placed
   expect(screen.getByText(/Nothing new was ordered/)).toBeOnTheScreen();
 });
 
+test('a draft whose reply was lost leaves Home once its order is found', async () => {
+  const { server, app, active } = await start();
+  await placeAndLoseReply(server);
+  await app.restart();
+  await pass(1000);
+
+  expect(button(/^Dining hall/)).not.toHaveAccessibleName(/Draft/);
+  expect(await active()).toHaveLength(1);
+});
+
+test('a draft that was edited after its reply was lost stays on Home', async () => {
+  const { server, app } = await start();
+  await placeAndLoseReply(server);
+  await press('Edit request');
+  await describeAs('');
+  await app.restart();
+  await pass(1000);
+
+  expect(button(/^Dining hall/)).toHaveAccessibleName(/Draft/);
+});
+
+test('a double tap on “Go to checkout” places no order', async () => {
+  const { active } = await start();
+  await press(/^Order again/);
+  await press('Edit request');
+
+  await fireEvent.press(button('Go to checkout'));
+  await pass(0);
+  await pass(150);
+  await press('Place order');
+  expect(await active()).toEqual([]);
+  await press('Place order');
+  expect(await active()).toHaveLength(1);
+});
+
 test('checkout is disabled offline, and sends nothing by itself when the network returns', async () => {
   const { server, active } = await start();
   await press(/^Order again/);

@@ -16,7 +16,7 @@ import { Debt, Order, sql, type User } from '../../models';
 import type { Viewer } from '../accounts/sessions';
 import { lockSelf } from '../accounts/users';
 import { createHandoffs } from '../handoffs/codes';
-import { withHold, type Charge } from '../payments/holds';
+import { findClaimedHold, withHold, type Charge } from '../payments/holds';
 import { attachPhotos } from '../photos/attach';
 import { requirePhotos } from '../photos/store';
 import { recordEvent } from './history';
@@ -126,4 +126,9 @@ export async function checkout(viewer: Viewer, request: OrderRequest): Promise<s
     planOrder(viewer, request),
   );
   return hold.orderId;
+}
+
+/** The id of the order that a key has made. Unlike a repeat, asking never places one. */
+export async function findCheckout(viewer: Viewer, key: string): Promise<string | undefined> {
+  return (await findClaimedHold({ userId: viewer.id, purpose: 'checkout', key }))?.orderId;
 }

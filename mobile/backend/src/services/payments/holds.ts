@@ -18,6 +18,14 @@ interface Attempt {
   key: string;
 }
 
+const requestKeyOf = ({ purpose, key }: Attempt) => `${purpose}:${key}`;
+
+/** The hold that an attempt went on to use. */
+export const findClaimedHold = (attempt: Attempt): Promise<PaymentOperation | null> =>
+  PaymentOperation.findOne({
+    where: { userId: attempt.userId, requestKey: requestKeyOf(attempt), claim: 'claimed' },
+  });
+
 export const dropUnclaimedHold = (id: string): Promise<void> =>
   transaction(async () => {
     const hold = await PaymentOperation.findOne({ where: { id, claim: 'open' }, ...LOCKED });
@@ -46,14 +54,15 @@ function refusalFor({ status, actionUrl }: PaymentOperation): Refusal {
  * and the sweep releases any that is never used.
  */
 export async function withHold<C extends Charge | null>(
-  { userId, purpose, key }: Attempt,
+  attempt: Attempt,
   plan: () => Promise<C>,
 ): Promise<PaymentOperation | Extract<C, null>>;
 export async function withHold(
-  { userId, purpose, key }: Attempt,
+  attempt: Attempt,
   plan: () => Promise<Charge | null>,
 ): Promise<PaymentOperation | null> {
-  const requestKey = `${purpose}:${key}`;
+  const { userId, purpose } = attempt;
+  const requestKey = requestKeyOf(attempt);
   const findHold = () =>
     PaymentOperation.findOne({ where: { userId, requestKey, claim: ['open', 'claimed'] }, ...LOCKED });
 
