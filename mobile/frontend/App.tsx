@@ -5,7 +5,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { fontFiles } from '@/constants/theme';
+import { fontFiles, ThemeProvider } from '@/constants/theme';
 import { DeviceProvider } from '@/context/DeviceContext';
 import { DialogProvider } from '@/context/DialogContext';
 import { SessionProvider } from '@/context/SessionContext';
@@ -50,9 +50,11 @@ export function App({ device, backend }: { device: Device; backend: Backend }) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="light" />
         <DeviceProvider device={device}>
-          <CrashBoundary>
-            <Start session={session} />
-          </CrashBoundary>
+          <ThemeProvider>
+            <CrashBoundary>
+              <Start session={session} />
+            </CrashBoundary>
+          </ThemeProvider>
         </DeviceProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,4 +1,5 @@
-import { format, parse } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parse } from 'date-fns/parse';
 import { useState } from 'react';
 import { Button, Sheet } from '@/components/ui';
 import { fonts, radius, space, useTheme } from '@/constants/theme';

@@ -1,5 +1,6 @@
 import type { Args, Call, EndpointName, Output, Page } from '@quadhop/contract';
 import {
+  infiniteQueryOptions,
   useInfiniteQuery,
   useQuery,
   useQueryClient,
@@ -24,16 +25,28 @@ type QueryOptions<N extends EndpointName, Data> = Omit<
   'queryKey' | 'queryFn'
 >;
 
+export const apiQuery = <N extends EndpointName>(call: Call, name: N, args?: Args<N>) => ({
+  queryKey: queryKey(name, args),
+  queryFn: () => callWith(call, name, args),
+});
+
+type Rows<N extends PagedName> = Page<Output<N> extends Page<infer Row> ? Row : never>;
+
+export const pagedQuery = <N extends PagedName>(call: Call, name: N, args?: Args<N>) =>
+  infiniteQueryOptions({
+    queryKey: pagesKey(name, args) as QueryKey,
+    queryFn: ({ pageParam }) =>
+      callWith(call, name, { ...(args as object), cursor: pageParam ?? undefined }) as Promise<Rows<N>>,
+    initialPageParam: null as number | null,
+    getNextPageParam: (page) => page.next,
+  });
+
 export function useApiQuery<N extends EndpointName, Data = Output<N>>(
   name: N,
   ...[args, options]: ArgsThen<N, QueryOptions<N, Data>>
 ) {
   const { call } = useSession();
-  return useQuery<Output<N>, Error, Data>({
-    queryKey: queryKey(name, args),
-    queryFn: () => callWith(call, name, args),
-    ...options,
-  });
+  return useQuery<Output<N>, Error, Data>({ ...apiQuery(call, name, args), ...options });
 }
 
 /** Adds `items`, the rows of every page so far, and `loadMore`, for a list's `onEndReached`. */
@@ -41,21 +54,16 @@ export function usePagedQuery<N extends PagedName>(
   name: N,
   ...[args, options]: ArgsThen<N, { enabled?: boolean; staleTime?: number; refetchInterval?: number | false }>
 ) {
-  type Rows = Page<Output<N> extends Page<infer Row> ? Row : never>;
   const { call } = useSession();
-  const query = useInfiniteQuery({
-    queryKey: pagesKey(name, args) as QueryKey,
-    queryFn: ({ pageParam }) => callWith(call, name, { ...(args as object), cursor: pageParam ?? undefined }),
-    initialPageParam: null as number | null,
-    getNextPageParam: (page) => (page as Rows).next,
-    ...options,
-  });
-  const { data, hasNextPage, isFetching, fetchNextPage } = query;
-  const items = useMemo(() => data?.pages.flatMap((page) => (page as Rows).items) ?? [], [data]);
+  // A screen is drawn again when any field that was read changes, so `isFetching` and the like are left unread.
+  const { data, error, isPaused, refetch, isFetchingNextPage, hasNextPage, fetchNextPage } = useInfiniteQuery(
+    { ...pagedQuery(call, name, args), ...options },
+  );
+  const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
   const loadMore = useCallback(() => {
-    if (hasNextPage && !isFetching) void fetchNextPage();
-  }, [hasNextPage, isFetching, fetchNextPage]);
-  return { ...query, items, loadMore };
+    if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+  }, [hasNextPage, fetchNextPage]);
+  return { data, error, isPaused, refetch, isFetchingNextPage, items, loadMore };
 }
 
 /** Gives a function that refetches an endpoint's queries: all of them, or those with these arguments. */

@@ -8,6 +8,7 @@ import type { Stage } from './feature';
 import { LiveUpdates } from './LiveUpdates';
 import { Notifications } from './Notifications';
 import type { RootParams } from './params';
+import { Prefetch } from './Prefetch';
 import { alwaysOn, screensOf } from './routes';
 import { Tabs } from './Tabs';
 
@@ -45,7 +46,9 @@ function StageStack({ stage }: { stage: Stage }) {
           <Stack.Screen key={screen.name} {...screen} getId={idOf} />
         ))}
       </Stack.Navigator>
-      {stage === 'member' && ready && [Notifications, ...alwaysOn].map((Part, index) => <Part key={index} />)}
+      {stage === 'member' &&
+        ready &&
+        [Notifications, Prefetch, ...alwaysOn].map((Part, index) => <Part key={index} />)}
     </NavigationContainer>
   );
 }

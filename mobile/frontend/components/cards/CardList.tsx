@@ -1,5 +1,6 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
+import { List } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 
@@ -14,7 +15,7 @@ const Gap = () => <View style={styles.gap} />;
 export function CardList<Item>({ onRefresh, ...list }: CardListProps<Item>) {
   const pull = usePullToRefresh(onRefresh);
   return (
-    <FlashList
+    <List
       tabIndex={0}
       contentContainerStyle={styles.content}
       ListHeaderComponentStyle={styles.header}

@@ -1,11 +1,10 @@
 import type { PlaceKind } from '@quadhop/contract';
-import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ListRow } from '@/components/cards';
 import { SearchField } from '@/components/forms';
-import { Column, IconCircle, StateView, Text } from '@/components/ui';
+import { Column, IconCircle, List, StateView, Text } from '@/components/ui';
 import { sizes, space } from '@/constants/theme';
 import { queryState } from '@/services/queryState';
 import { searchPlaces } from './searchPlaces';
@@ -45,7 +44,7 @@ export function SpotList({ kind, prefer, typed, onType, onChoose, onPin }: SpotL
       <View style={styles.search}>
         <SearchField label={t('spot.search')} value={typed} onChangeText={onType} />
       </View>
-      <FlashList
+      <List
         // Each search starts at its best match, however far the last one was scrolled.
         key={query}
         data={found}

@@ -21,14 +21,21 @@ interface SpotPickerProps {
   onClose(): void;
 }
 
-export function SpotPicker({ visible, ...picker }: SpotPickerProps & { visible: boolean }) {
-  return visible ? <Steps {...picker} /> : null;
+export function SpotPicker({ visible, onChange, ...picker }: SpotPickerProps & { visible: boolean }) {
+  // Read while the picker is closed, so that its list opens whole.
+  const { remember } = useRecentSpots(picker.kind);
+
+  function change(chosen: ChosenSpot) {
+    void remember(chosen);
+    onChange(chosen);
+  }
+
+  return visible ? <Steps {...picker} onChange={change} /> : null;
 }
 
 function Steps({ title, kind, value, prefer, askDetail, onChange, onClose }: SpotPickerProps) {
   const { t } = useTranslation('request');
   const campus = useCampus();
-  const { remember } = useRecentSpots(kind);
   const [step, setStep] = useState<'list' | 'pin' | 'detail'>('list');
   const [typed, setTyped] = useState('');
   const [spot, setSpot] = useState(value ?? null);
@@ -36,7 +43,6 @@ function Steps({ title, kind, value, prefer, askDetail, onChange, onClose }: Spo
   const backToList = () => setStep('list');
 
   function finish(chosen: ChosenSpot) {
-    void remember(chosen);
     onChange(chosen);
     onClose();
   }

@@ -1,5 +1,6 @@
 export { Avatar } from './Avatar';
 export { Badge, CountBadge } from './Badge';
+export { BelowTheFold } from './BelowTheFold';
 export { Button, type ButtonProps } from './Button';
 export { FailureStrip } from './FailureStrip';
 export { Gradient } from './Gradient';
@@ -7,6 +8,7 @@ export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { IconCircle } from './IconCircle';
 export { Column, Divider, Row } from './Layout';
+export { List } from './List';
 export { Photo } from './Photo';
 export { PhotoViewer } from './PhotoViewer';
 export { SectionTitle } from './SectionTitle';

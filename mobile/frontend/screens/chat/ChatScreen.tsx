@@ -1,10 +1,10 @@
 import { after, hasPassed, isHeld, MINUTE } from '@quadhop/contract';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Header, Screen } from '@/components/navigation';
-import { Column, EmptyState, IconButton, StateView, Strip } from '@/components/ui';
+import { Column, EmptyState, IconButton, List, StateView, Strip } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { ScreenProps } from '@/navigation/params';
@@ -84,7 +84,7 @@ function Chat({ id }: { id: string }) {
           />
         </Column>
       ) : (
-        <FlashList
+        <List
           ref={list}
           tabIndex={0}
           data={messages}

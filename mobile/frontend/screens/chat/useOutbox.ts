@@ -15,7 +15,7 @@ interface Attempt {
 }
 export type ChatMessage = MessageView & Attempt;
 
-const OUTBOX: Slot<MessageView[]> = {
+export const OUTBOX: Slot<MessageView[]> = {
   name: 'unsentMessages',
   version: 1,
   schema: z.array(MessageView),

@@ -1,6 +1,8 @@
-import { END_OF, PARTIES, type OrderSummary, type Spot } from '@quadhop/contract';
+import { END_OF, PARTIES, toMillis, type OrderSummary, type Spot } from '@quadhop/contract';
 import { useMemo } from 'react';
 import { usePagedQuery } from '@/hooks/useApiQuery';
+
+const KEPT_FRESH_BY_HOME = { staleTime: Infinity, refetchInterval: false } as const;
 
 export interface RecentPerson {
   name: string;
@@ -12,7 +14,7 @@ export interface RecentPerson {
 /** Each friend of these orders once, newest first. */
 export function peopleIn(orders: OrderSummary[]): RecentPerson[] {
   const people = [...orders]
-    .sort((a, b) => b.createdAt.localeCompare(a.createdAt))
+    .sort((a, b) => toMillis(b.createdAt) - toMillis(a.createdAt))
     .flatMap((order) =>
       PARTIES.flatMap((party) => {
         const [name, phone] = [order[`${party}Name`], order[`${party}Phone`]];
@@ -26,7 +28,7 @@ export function peopleIn(orders: OrderSummary[]): RecentPerson[] {
 
 /** Read from the user's own orders, so there is no second list of their friends to keep or delete. */
 export function useRecentPeople(): RecentPerson[] {
-  const { items: active } = usePagedQuery('listOrders', { scope: 'active' });
-  const { items: past } = usePagedQuery('listOrders', { scope: 'past' });
+  const { items: active } = usePagedQuery('listOrders', { scope: 'active' }, KEPT_FRESH_BY_HOME);
+  const { items: past } = usePagedQuery('listOrders', { scope: 'past' }, KEPT_FRESH_BY_HOME);
   return useMemo(() => peopleIn([...active, ...past]), [active, past]);
 }

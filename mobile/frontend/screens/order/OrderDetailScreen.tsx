@@ -6,11 +6,13 @@ import type { ScrollView } from 'react-native';
 import { Header, Screen } from '@/components/navigation';
 import { RatingCard, TripMap } from '@/components/order';
 import { DebtCard } from '@/components/payment';
-import { Button, StateView } from '@/components/ui';
+import { BelowTheFold, Button, StateView } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useMe } from '@/hooks/useMe';
 import { i18n } from '@/locales';
 import type { ScreenProps } from '@/navigation/params';
+import { PrefetchChat } from '@/screens/chat/PrefetchChat';
 import { HandoffCards } from '@/screens/handoff/HandoffCards';
 import { routeOfPeople } from '@/screens/handoff/people';
 import { queryState } from '@/services/queryState';
@@ -37,9 +39,8 @@ function titlesOf(order: OrderView | undefined) {
   return { title, subtitle };
 }
 
-export function OrderDetailScreen({ route, navigation }: ScreenProps<'OrderDetail'>) {
+export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>) {
   const { id } = route.params;
-  const { t } = useTranslation('order');
   const scroller = useRef<ScrollView>(null);
   const query = useApiQuery('getOrder', { id });
   const order = query.data;
@@ -52,19 +53,14 @@ export function OrderDetailScreen({ route, navigation }: ScreenProps<'OrderDetai
 
   return (
     <Screen header={<Header back {...titlesOf(order)} />} scrollRef={scroller} onRefresh={query.refetch}>
-      <StateView {...queryState(query)}>
-        {order && <Sections key={id} order={order} />}
-        <Button
-          variant="text"
-          label={t('orderDetail.report')}
-          onPress={() => navigation.navigate('Report', { orderId: id })}
-        />
-      </StateView>
+      <StateView {...queryState(query)}>{order && <Sections key={id} order={order} />}</StateView>
     </Screen>
   );
 }
 
 function Sections({ order }: { order: OrderView }) {
+  const { t } = useTranslation('order');
+  const navigation = useAppNavigation();
   const { id, status, costAskedCents, deliveredAt } = order;
   const debts = useMe().debts.filter(({ orderId }) => orderId === id);
   return (
@@ -83,10 +79,18 @@ function Sections({ order }: { order: OrderView }) {
       {!isActive(status) && <ReceiptCard order={order} unpaid={debts.length > 0} />}
       {!isActive(status) && <OrderAgainButton order={order} variant={deliveredAt ? 'outline' : 'primary'} />}
       <TripMap order={order} />
-      <DetailsCard order={order} />
-      {isActive(status) && <ReceiptCard order={order} unpaid={false} />}
-      <Timeline order={order} />
-      {canMove(status, 'cancelled', 'orderer') && !order.pausedFor && <CancelButton order={order} />}
+      <BelowTheFold>
+        {isHeld(status) && <PrefetchChat id={id} />}
+        <DetailsCard order={order} />
+        {isActive(status) && <ReceiptCard order={order} unpaid={false} />}
+        <Timeline order={order} />
+        {canMove(status, 'cancelled', 'orderer') && !order.pausedFor && <CancelButton order={order} />}
+        <Button
+          variant="text"
+          label={t('orderDetail.report')}
+          onPress={() => navigation.navigate('Report', { orderId: id })}
+        />
+      </BelowTheFold>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { hasItemCost } from '@quadhop/contract';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { useForm, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type ScrollView } from 'react-native';
@@ -13,7 +13,7 @@ import type { ScreenProps } from '@/navigation/params';
 import { PersonToPersonFields } from '@/screens/handoff/PersonToPersonFields';
 import { haptics } from '@/services/haptics';
 import { ClosedCampusStrip } from './ClosedCampusStrip';
-import { blankValues, isStarted, newDraft, type RequestValues } from './draft';
+import { blankValues, isStarted, newDraft, type RequestForm, type RequestValues } from './draft';
 import {
   DescriptionField,
   EstimateField,
@@ -46,6 +46,23 @@ export function NewRequestScreen({ route, navigation }: ScreenProps<'NewRequest'
     />
   );
 }
+
+/** Each field follows its own value, so a key pressed in one leaves the others as they are. */
+const Fields = memo(function Fields({ form, type }: { form: RequestForm; type: RequestValues['type'] }) {
+  if (type === 'person_to_person') return <PersonToPersonFields form={form} />;
+  return (
+    <>
+      <RouteFields form={form} />
+      {type === 'kiosk' && <PhotosField form={form} />}
+      <DescriptionField form={form} />
+      {hasItemCost(type) && <EstimateField form={form} />}
+      <ReadyTimeField form={form} />
+      <IfAbsentField form={form} />
+      <NoteField form={form} />
+      {type !== 'kiosk' && <PhotosField form={form} />}
+    </>
+  );
+});
 
 function DraftForm({ saved, onDone }: { saved: RequestValues; onDone(): void }) {
   const { type } = saved;
@@ -113,20 +130,7 @@ function DraftForm({ saved, onDone }: { saved: RequestValues; onDone(): void }) 
       footer={<QuoteBar form={form} onPress={() => form.handleSubmit(goOn, showFaults)()} />}
     >
       <ClosedCampusStrip />
-      {type === 'person_to_person' ? (
-        <PersonToPersonFields form={form} />
-      ) : (
-        <>
-          <RouteFields form={form} />
-          {type === 'kiosk' && <PhotosField form={form} />}
-          <DescriptionField form={form} />
-          {hasItemCost(type) && <EstimateField form={form} />}
-          <ReadyTimeField form={form} />
-          <IfAbsentField form={form} />
-          <NoteField form={form} />
-          {type !== 'kiosk' && <PhotosField form={form} />}
-        </>
-      )}
+      <Fields form={form} type={type} />
     </Screen>
   );
 }
