@@ -31,7 +31,8 @@ test.each([
 
 test('following asks nothing, and keeps the last position when the signal goes', async () => {
   Location.getCurrentPositionAsync.mockResolvedValue(silence).mockResolvedValueOnce(here);
-  const { result } = renderHook(() => useDevicePosition(center, { follow: true }));
+  const { result } = renderHook(() => useDevicePosition(center));
+  result.current.follow();
 
   await act(() => jest.advanceTimersByTimeAsync(60_000));
   expect(Location.getCurrentPositionAsync).toHaveBeenCalledTimes(2);

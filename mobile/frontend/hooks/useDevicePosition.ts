@@ -1,6 +1,6 @@
 import type { Point } from '@quadhop/contract';
 import * as Location from 'expo-location';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 
 const PROMPT_MS = 20_000;
 /** Indoors, a phone may never answer. */
@@ -42,16 +42,15 @@ async function readFix({ mayAsk }: { mayAsk: boolean }): Promise<Fix> {
 }
 
 /**
- * Where the phone is, or else `fallback`. Only `locate` asks for permission; with `follow`, the position is
- * read at once and then at intervals, where that was already given.
+ * Where the phone is, or else `fallback`. Only `locate` asks for permission. Where that was already given,
+ * `follow` reads the position at once and then at intervals, and returns a function that stops.
  */
-export function useDevicePosition(fallback: Point, { follow = false } = {}) {
+export function useDevicePosition(fallback: Point) {
   const [fix, setFix] = useState<Fix>();
   const [locating, setLocating] = useState(false);
   const { lat, lng } = fallback;
 
-  useEffect(() => {
-    if (!follow) return;
+  const follow = useCallback(() => {
     async function read() {
       const found = await readFix({ mayAsk: false });
       // Indoors, the last position is better than none.
@@ -60,7 +59,7 @@ export function useDevicePosition(fallback: Point, { follow = false } = {}) {
     void read();
     const timer = setInterval(read, FOLLOW_MS);
     return () => clearInterval(timer);
-  }, [follow]);
+  }, []);
 
   const locate = useCallback(async (): Promise<DevicePosition> => {
     setLocating(true);
@@ -70,5 +69,5 @@ export function useDevicePosition(fallback: Point, { follow = false } = {}) {
     return { source: found.source, point: found.point ?? { lat, lng } };
   }, [lat, lng]);
 
-  return { point: fix?.point ?? fallback, source: fix?.source, locating, locate };
+  return { point: fix?.point ?? fallback, source: fix?.source, locating, locate, follow };
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useAfterPaint } from '@/hooks/useAfterPaint';
 
-/** The foot of a long screen, drawn once its head is showing. */
-export function BelowTheFold({ children }: { children: ReactNode }) {
+/** For what can wait until the screen is showing, such as the foot of a long one. */
+export function AfterPaint({ children }: { children: ReactNode }) {
   return useAfterPaint() ? children : null;
 }

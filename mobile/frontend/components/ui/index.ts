@@ -1,6 +1,6 @@
+export { AfterPaint } from './AfterPaint';
 export { Avatar } from './Avatar';
 export { Badge, CountBadge } from './Badge';
-export { BelowTheFold } from './BelowTheFold';
 export { Button, type ButtonProps } from './Button';
 export { FailureStrip } from './FailureStrip';
 export { Gradient } from './Gradient';

@@ -7,6 +7,7 @@ import { makeStyles, space } from '@/constants/theme';
 import { useSession } from '@/context/SessionContext';
 import { useChosenCollege } from '@/hooks/useChosenCollege';
 import type { ScreenProps } from '@/navigation/params';
+import { usePrefetchDirectory } from '@/screens/campus/useDirectory';
 import { Mark, QuadDrawing } from './QuadDrawing';
 
 const SHORT_SCREEN = 700;
@@ -18,6 +19,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const short = useWindowDimensions().height < SHORT_SCREEN;
   const { ending } = useSession();
   const { forget } = useChosenCollege();
+  usePrefetchDirectory();
 
   function signUp() {
     forget();

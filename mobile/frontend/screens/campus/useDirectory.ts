@@ -1,16 +1,15 @@
 import { MINUTE } from '@quadhop/contract';
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useSession } from '@/context/SessionContext';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useOptionalMe } from '@/hooks/useMe';
-import type { Directory } from '@/services/backend';
+import type { Backend, Directory } from '@/services/backend';
 import { buildIndex, type CollegeIndex } from '@/services/collegeSearch';
 import { noticeFailure } from '@/services/connection';
 
-/** The copy on the device shows at once. Asking whether it is still current costs an empty answer. */
-export function useDirectory() {
-  const { backend } = useSession();
-  const query = useQuery({
+const directoryQuery = (backend: Backend) =>
+  queryOptions({
     queryKey: ['listCampuses', 'withEtag'],
     queryFn: ({ client, queryKey }) =>
       backend.readDirectory(client.getQueryData<Directory>(queryKey)).catch(noticeFailure),
@@ -18,6 +17,21 @@ export function useDirectory() {
     refetchOnWindowFocus: true,
     refetchInterval: MINUTE,
   });
+
+/** For a screen that leads to the picker. */
+export function usePrefetchDirectory(): void {
+  const { backend } = useSession();
+  const queries = useQueryClient();
+  const shown = useAfterPaint();
+  useEffect(() => {
+    if (shown) void queries.prefetchQuery(directoryQuery(backend));
+  }, [shown, queries, backend]);
+}
+
+/** The copy on the device shows at once. Asking whether it is still current costs an empty answer. */
+export function useDirectory() {
+  const { backend } = useSession();
+  const query = useQuery(directoryQuery(backend));
 
   // A waitlist ends when its campus opens, which is how that news arrives live.
   const waitlists = useOptionalMe()?.waitlistCampusIds.length;
@@ -37,10 +51,11 @@ function indexOf({ etag, colleges }: Directory) {
 /** Undefined until the first index is built. An older one serves while a newer one is being built. */
 export function useCollegeIndex(directory: Directory | undefined): CollegeIndex | undefined {
   const [index, setIndex] = useState<CollegeIndex>();
+  const suggested = useAfterPaint(!!directory);
   useEffect(() => {
     let wanted = true;
-    if (directory) void indexOf(directory).then((built) => wanted && setIndex(built));
+    if (directory && suggested) void indexOf(directory).then((built) => wanted && setIndex(built));
     return () => void (wanted = false);
-  }, [directory]);
+  }, [directory, suggested]);
   return index;
 }

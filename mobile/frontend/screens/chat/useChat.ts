@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { focusManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { usePagedQuery } from '@/hooks/useApiQuery';
 import { useOnline } from '@/hooks/useOnline';
@@ -11,11 +12,12 @@ import { useOutbox, type ChatMessage } from './useOutbox';
 function useMarkRead(id: string, newestTheirs: string | undefined) {
   const { mutate } = useApiMutation('readMessages', { refresh: ['listNotifications'] });
   const onTop = useIsFocused();
+  const shown = useAfterPaint();
   const online = useOnline();
   const inForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
   useEffect(() => {
-    if (newestTheirs && onTop && online && inForeground) mutate({ id });
-  }, [id, newestTheirs, onTop, online, inForeground, mutate]);
+    if (newestTheirs && shown && onTop && online && inForeground) mutate({ id });
+  }, [id, newestTheirs, shown, onTop, online, inForeground, mutate]);
 }
 
 /** An order's messages, oldest first, followed by those that have not reached the server. */

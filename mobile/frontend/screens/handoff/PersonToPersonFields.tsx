@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/cards';
 import { FormChips, FormSwitch, Segmented } from '@/components/forms';
+import { AfterPaint } from '@/components/ui';
 import type { RequestForm, RequestValues } from '../request/draft';
 import { DescriptionField, IfAbsentField, NoteField, PhotosField, ReadyTimeField } from '../request/fields';
 import { EndField } from './EndField';
@@ -47,18 +48,20 @@ export function PersonToPersonFields({ form }: { form: RequestForm }) {
       />
       <PhotosField form={form} />
       <IfAbsentField form={form} />
-      <Card>
-        <FormSwitch
-          control={control}
-          name="useCodes"
-          icon="lock"
-          label={t('codes.label')}
-          hint={t('codes.hint', { digits: LIMITS.handoffCodeDigits })}
-        />
-      </Card>
-      <ReadyTimeField form={form} />
-      <NoteField form={form} />
-      <ItemConfirmation form={form} />
+      <AfterPaint>
+        <Card>
+          <FormSwitch
+            control={control}
+            name="useCodes"
+            icon="lock"
+            label={t('codes.label')}
+            hint={t('codes.hint', { digits: LIMITS.handoffCodeDigits })}
+          />
+        </Card>
+        <ReadyTimeField form={form} />
+        <NoteField form={form} />
+        <ItemConfirmation form={form} />
+      </AfterPaint>
     </>
   );
 }

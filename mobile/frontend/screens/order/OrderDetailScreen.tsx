@@ -6,7 +6,7 @@ import type { ScrollView } from 'react-native';
 import { Header, Screen } from '@/components/navigation';
 import { RatingCard, TripMap } from '@/components/order';
 import { DebtCard } from '@/components/payment';
-import { BelowTheFold, Button, StateView } from '@/components/ui';
+import { AfterPaint, Button, StateView } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useMe } from '@/hooks/useMe';
@@ -79,7 +79,7 @@ function Sections({ order }: { order: OrderView }) {
       {!isActive(status) && <ReceiptCard order={order} unpaid={debts.length > 0} />}
       {!isActive(status) && <OrderAgainButton order={order} variant={deliveredAt ? 'outline' : 'primary'} />}
       <TripMap order={order} />
-      <BelowTheFold>
+      <AfterPaint>
         {isHeld(status) && <PrefetchChat id={id} />}
         <DetailsCard order={order} />
         {isActive(status) && <ReceiptCard order={order} unpaid={false} />}
@@ -90,7 +90,7 @@ function Sections({ order }: { order: OrderView }) {
           label={t('orderDetail.report')}
           onPress={() => navigation.navigate('Report', { orderId: id })}
         />
-      </BelowTheFold>
+      </AfterPaint>
     </>
   );
 }

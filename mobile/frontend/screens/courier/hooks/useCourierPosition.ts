@@ -1,10 +1,12 @@
 import { centerOf, type Point } from '@quadhop/contract';
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { useDevicePosition } from '@/hooks/useDevicePosition';
 import { useCampus } from '@/hooks/useMe';
 
 /** Follows a walking courier while the screen is in front. The position never leaves the phone. */
 export function useCourierPosition(lastSeenAt?: Point) {
   const campus = useCampus();
-  return useDevicePosition(lastSeenAt ?? centerOf(campus), { follow: useIsFocused() });
+  const position = useDevicePosition(lastSeenAt ?? centerOf(campus));
+  useFocusEffect(position.follow);
+  return position;
 }

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ScrollView } from 'react-native';
 import { Card } from '@/components/cards';
 import { Header, Screen } from '@/components/navigation';
-import { Button, Column, IconButton, Row, SectionTitle, Strip } from '@/components/ui';
+import { AfterPaint, Button, Column, IconButton, Row, SectionTitle, Strip } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { PrefetchChat } from '@/screens/chat/PrefetchChat';
 import { haptics } from '@/services/haptics';
 import type { HeldJob } from '@/services/jobs/moves';
 import { formatTime } from '@/services/time';
@@ -159,6 +160,9 @@ export function StepScreen({
         label={t('job.report')}
         onPress={() => navigation.navigate('Report', { orderId: job.id })}
       />
+      <AfterPaint>
+        <PrefetchChat id={job.id} />
+      </AfterPaint>
     </Screen>
   );
 }
