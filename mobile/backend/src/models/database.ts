@@ -38,10 +38,13 @@ type Effect = () => void;
 /** Defined only inside a transaction. */
 const pendingEffects = () => scope.getStore()?.get('effects') as Effect[] | undefined;
 
-/** For hot paths and set operations. Everything else goes through the models. */
+/**
+ * For hot paths and set operations; everything else goes through the models. It runs straight on
+ * Sequelize's connection, since `sequelize.query` would add a fifth to a short request's time.
+ */
 export async function sql<Row extends object>(text: string, ...bind: unknown[]): Promise<Row[]> {
-  if (pendingEffects()) return (await database().query(text, { bind }))[0] as Row[];
-  // With no transaction to join, borrowing a connection saves a fifth of a short request's time.
+  const current = scope.getStore()?.get('transaction') as { connection: pg.Client } | undefined;
+  if (current) return (await current.connection.query(text, bind)).rows;
   const pool = database().connectionManager;
   const client = (await pool.getConnection({ type: 'write' })) as pg.Client;
   try {
