@@ -120,3 +120,19 @@ test('the longest names fit the smallest phone', async ({ server, open, context 
     await expect.poll(() => part.evaluate((box) => box.scrollWidth - box.clientWidth)).toBe(0);
   }
 });
+
+test('the link that the courier needs next stays on top until it is opened', async ({
+  server,
+  open,
+  context,
+}) => {
+  const { orderer, sender } = await favorAt('accepted', server, { ordererIs: 'recipient' });
+  const sam = await open(orderer);
+  await openOrder(sam, ITEM);
+  await expect(button(sam, 'Share Jordan’s link')).toBeInViewport();
+  await shot(sam, 'p2p-link-unopened');
+
+  await glanceAt(await openLink(context, sender.linkUrl));
+  await expect(button(sam, 'Share Jordan’s link')).not.toBeInViewport();
+  await expect(card(sam, 'Your code')).toBeInViewport({ ratio: 1 });
+});

@@ -1,4 +1,4 @@
-import { isExpected, PARTIES, type OrderView, type Party } from '@quadhop/contract';
+import { isExpected, isHeld, PARTIES, type OrderView, type Party } from '@quadhop/contract';
 import { useState } from 'react';
 import { ContactSheet } from './ContactSheet';
 import { CustodyCard } from './CustodyCard';
@@ -13,9 +13,11 @@ export function HandoffCards({ order }: { order: OrderView }) {
   if (order.type !== 'person_to_person') return null;
 
   const own = PARTIES.find((party) => party === order.ordererIs && isExpected(order, party));
-  // Until a courier is found, passing on the links is all that there is to do.
-  const linksFirst = order.status === 'open' && !order.pausedFor;
-  const links = <LinksCard order={order} onCorrect={setCorrecting} />;
+  const next = order.handoffs.find(({ party }) => party === (order.pickedUpAt ? 'recipient' : 'sender'));
+  const nextIsUnaware = isHeld(order.status) && next?.party !== own && !next?.linkOpenedAt;
+  // Passing on the links comes first until a courier is found, and while the friend they meet next has not looked.
+  const linksFirst = (order.status === 'open' && !order.pausedFor) || nextIsUnaware;
+  const links = <LinksCard key="links" order={order} onCorrect={setCorrecting} />;
 
   return (
     <>
