@@ -3,7 +3,7 @@ import { pathTo, type Instant } from '@quadhop/contract';
 export function iso(instant: Instant): string;
 export function iso(instant: Instant | null): string | null;
 export function iso(instant: Instant | null): string | null {
-  return instant === null ? null : new Date(instant).toISOString();
+  return instant === null ? null : (instant instanceof Date ? instant : new Date(instant)).toISOString();
 }
 
 export const photoUrl = (photoId: string | null): string | null => photoId && pathTo('getPhoto', photoId);
