@@ -35,6 +35,7 @@ CREATE TABLE users (
   CHECK ((auth_id IS NULL) = (deleted_at IS NOT NULL))
 );
 CREATE INDEX users_by_courier_status ON users (courier_status, applied_at) WHERE courier_status <> 'none';
+CREATE INDEX couriers_in_review_order ON users ((courier_status <> 'pending'), applied_at) WHERE courier_status <> 'none';
 CREATE INDEX users_lingering ON users (id) WHERE lingering;
 
 -- A keyed hash of each address that an account has had.

@@ -58,6 +58,7 @@ CREATE TABLE payouts (
   CHECK ((status = 'sent') = (sent_at IS NOT NULL))
 );
 CREATE INDEX payouts_by_courier ON payouts (courier_id, seq);
+CREATE INDEX payout_statuses ON payouts (courier_id, id) INCLUDE (status);
 CREATE INDEX payouts_failed ON payouts (seq) WHERE status = 'failed';
 
 CREATE TABLE earnings (

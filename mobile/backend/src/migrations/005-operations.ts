@@ -28,6 +28,7 @@ CREATE TABLE reports (
 CREATE INDEX reports_open ON reports (seq) WHERE status = 'open';
 CREATE INDEX reports_by_user ON reports (user_id);
 CREATE INDEX reports_about_user ON reports (about_user_id) WHERE about_user_id IS NOT NULL;
+CREATE INDEX reports_with_contacts ON reports (seq) WHERE text ~ '@|([0-9][-. ()]*){7}';
 CREATE INDEX reports_by_order ON reports (order_id);
 
 CREATE TABLE operator_actions (

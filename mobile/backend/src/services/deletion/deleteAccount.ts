@@ -29,10 +29,15 @@ async function anonymizeReports(
 ) {
   await Report.update({ text: null }, { where: { userId } });
   await sql(`UPDATE reports SET ${redact('text')} WHERE about_user_id = $1`, userId, aboutThem);
-  await sql(`UPDATE reports SET ${redact('text')} WHERE text ~* $1`, anywhere, anywhere);
+  // The first test, for any address or phone number, is an index's own: it spares reading every report.
   await sql(
-    `UPDATE reports SET ${redact('text')} FROM users u
-     WHERE u.id = user_id AND u.campus_id = $1 AND text ~* $2`,
+    `UPDATE reports SET ${redact('text')} WHERE text ~ '@|([0-9][-. ()]*){7}' AND text ~* $1`,
+    anywhere,
+    anywhere,
+  );
+  await sql(
+    `UPDATE reports SET ${redact('text')}
+     WHERE user_id = ANY(ARRAY(SELECT id FROM users WHERE campus_id = $1)) AND text ~* $2`,
     campusId,
     onCampus,
   );

@@ -37,7 +37,8 @@ export const readEarnings = (viewer: Viewer, page: PageQuery): Promise<EarningRo
   sql(
     `SELECT ${EARNING}, o.type AS "orderType", o.drop_text AS "dropoffName", p.status AS "payoutStatus",
        CASE WHEN o.courier_id = $1 THEN o.outcome END AS outcome
-     FROM earnings e JOIN orders o ON o.id = e.order_id LEFT JOIN payouts p ON p.id = e.payout_id
+     FROM earnings e JOIN orders o ON o.id = e.order_id
+       LEFT JOIN payouts p ON p.courier_id = $1 AND p.id = e.payout_id
      WHERE e.courier_id = $1 AND e.seq < $2 ORDER BY e.seq DESC LIMIT $3`,
     viewer.id,
     ...pageBinds(page),
