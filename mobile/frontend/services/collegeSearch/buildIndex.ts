@@ -10,6 +10,8 @@ export interface Entry extends Omit<ReturnType<typeof describe>, 'terms' | 'whol
 export interface Word {
   text: string;
   letters: number;
+  /** Worked out when first needed, to keep the index quick to build. */
+  sound?: string;
   uses: (Term & { entry: Entry })[];
 }
 

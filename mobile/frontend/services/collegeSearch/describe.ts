@@ -3,7 +3,15 @@ import { STATE_NAMES } from './states';
 import { FILLERS, GENERIC, isOneSlip, spelledOut, wordsOf } from './words';
 
 /** How surely a word points to a college, by where it comes from. */
-const TERM = { name: 1, acronym: 0.9, domain: 0.85, alias: 0.8, partAcronym: 0.75, place: 0.65 };
+const TERM = {
+  owned: 1.03,
+  name: 1,
+  acronym: 0.9,
+  domain: 0.85,
+  alias: 0.8,
+  partAcronym: 0.75,
+  place: 0.65,
+};
 
 /** What a query earns by being, as a whole, one of a college's names. */
 export const WHOLE = { name: 1, nameWithSlip: 0.75, domain: 0.3, alias: 0.22 };
@@ -13,6 +21,8 @@ export interface Term {
   /** The words of the name that it stands for, a bit for each. */
   covers: number;
 }
+
+const BRANCH = /-| at | in |(?<=University) and /;
 
 const bitsFor = (words: string[], test: (word: string, at: number) => boolean) =>
   words.reduce((bits, word, at) => (test(word, at) ? bits | (1 << at) : bits), 0);
@@ -27,53 +37,64 @@ const telling = (text: string) =>
 /** Every word and whole name by which a student may look for a college. */
 export function describe({ name, aliases, city, state, domains }: College) {
   const shortName = name.replace(/^the |[ -]main campus$/gi, '');
-  const words = telling(shortName);
+  const [stem = [], ...rest] = shortName.split(BRANCH).map(telling);
+  const words = stem.concat(...rest);
+  const [cityWords, stateWords] = [telling(city), telling(STATE_NAMES[state] ?? '')];
+  const isOfState = words[0] === 'university' && words[1] === stateWords[0];
   // "University of Texas" in "University of Texas at Austin". The rest names the branch.
-  const stemLength = telling(shortName.split(/-| at /)[0] ?? '').length;
+  const stemLength = isOfState && words.at(-1) === cityWords.at(-1) ? 1 + stateWords.length : stem.length;
 
+  const initials = initialsOf(words);
   const terms = new Map<string, Term>();
   function addTerm(word: string, weight: number, covers = 0) {
-    const known = terms.get(word) ?? { weight, covers };
-    terms.set(word, { weight: Math.max(weight, known.weight), covers: covers | known.covers });
+    const known = terms.get(word);
+    terms.set(word, { weight: Math.max(weight, known?.weight ?? 0), covers: covers | (known?.covers ?? 0) });
   }
   function addAcronym(from: number, to: number) {
     if (to - from < 2) return;
     const weight = to - from === words.length ? TERM.acronym : TERM.partAcronym;
-    addTerm(
-      initialsOf(words.slice(from, to)),
-      weight,
-      bitsFor(words, (_, at) => at >= from && at < to),
-    );
+    addTerm(initials.slice(from, to), weight, (1 << to) - (1 << from));
   }
 
-  const nicknames = aliases.flatMap((alias) => alias.split(/[/,;]/));
-  const labels = domains.map((domain) => wordsOf(domain.split('.')[0] ?? '').join(''));
+  const nicknames = aliases.join().match(/[^/,;]+/g) ?? [];
+  const labels = domains.map((domain) => domain.replace(/-|\..*/g, ''));
   words.forEach((word, at) => {
-    addTerm(word, TERM.name, 1 << at);
+    // Of a system's campuses, the best known often has the name for its domain.
+    addTerm(word, labels.includes(word) || labels.includes(`u${word}`) ? TERM.owned : TERM.name, 1 << at);
     addAcronym(0, at + 1);
+    // These pairs are shortened anywhere in a name: "texas am", "austin cc".
+    if (words[at - 1] === 'community' || (word.length === 1 && words[at - 1]?.length === 1))
+      addAcronym(at - 1, at + 1);
   });
   addAcronym(stemLength, words.length);
-  for (const label of labels) addTerm(label, TERM.domain);
-  // Colleges list misspellings of their own names among their aliases.
-  for (const alias of nicknames.flatMap(telling))
-    addTerm(
-      alias,
-      TERM.alias,
-      bitsFor(words, (word) => word.length > 4 && isOneSlip(word, alias)),
+  // Some turn their initials round: "cu denver".
+  if (isOfState) addTerm(`${initials[1]}u`, TERM.place);
+  // An alias or a domain may be a word of the name, cut short or misspelled.
+  const saidBy = (text: string) =>
+    bitsFor(
+      words,
+      (word) => text.length > 2 && word.length > 4 && (word.startsWith(text) || isOneSlip(word, text)),
     );
-  const stateWords = telling(STATE_NAMES[state] ?? '');
-  for (const word of [...telling(city), ...stateWords, ...wordsOf(state)]) addTerm(word, TERM.place);
-  for (const word of telling(name).slice(words.length)) addTerm(word, TERM.place);
-  // A name that starts with its state may be said with the state's code: "ga state".
-  if (stateWords.length > 0 && stateWords.every((word, at) => words[at] === word))
+  for (const label of labels) addTerm(label, TERM.domain, saidBy(label));
+  // The system, in d.umn.edu.
+  for (const domain of domains) addTerm(domain.split('.').at(-2) ?? domain, TERM.place);
+  for (const alias of nicknames.join('-').split(BRANCH).filter(Boolean).map(telling)) {
+    for (const word of alias) addTerm(word, TERM.alias, saidBy(word));
+    if (alias.length > 1) addTerm(initialsOf(alias), TERM.place);
+  }
+  for (const word of [...cityWords, ...stateWords, ...wordsOf(state)]) addTerm(word, TERM.place);
+  if (cityWords.length > 1) addTerm(initialsOf(cityWords), TERM.place);
+  if (name !== shortName) for (const word of telling(name).slice(words.length)) addTerm(word, TERM.place);
+  // The state in a name may be said by its code: "ga state", "western ky".
+  if (stateWords.length > 0 && stateWords.every((word) => words.includes(word)))
     addTerm(
       state.toLowerCase(),
-      TERM.partAcronym,
-      bitsFor(stateWords, () => true),
+      TERM.acronym,
+      bitsFor(words, (word) => stateWords.includes(word)),
     );
 
   const joined = (text: string) => wordsOf(text).join('');
-  const names = [...new Set([name, shortName].map(joined))];
+  const names = [...new Set([name, shortName])].map(joined);
   return {
     terms,
     names,

@@ -42,7 +42,9 @@ export function scoreWords(index: CollegeIndex, words: string[]): Scores {
 
   for (const typed of words) {
     const importance = importanceOf(typed);
-    total += importance;
+    // The college tends to come first, and a place or team after it: "tufts boston".
+    const say = typed === words[0] ? 1.25 * importance : importance;
+    total += say;
     if (importance === 1) telling++;
     for (const { word, likeness } of meaningsOf(index, typed)) {
       for (const { entry, weight, covers } of word.uses) {
@@ -62,16 +64,18 @@ export function scoreWords(index: CollegeIndex, words: string[]): Scores {
     }
     for (const tally of tallies) {
       if (tally.best === 0) continue;
-      tally.sum += importance * tally.best;
+      tally.sum += say * tally.best;
       tally.covers |= tally.bestCovers;
       if (importance === 1) mostFound = Math.max(mostFound, ++tally.found);
       tally.best = 0;
     }
   }
 
-  const kept = tallies.filter(({ found }) => found === mostFound);
-  // "rice owls" still means Rice, but "nowhere state" does not mean every state college.
-  if (mostFound < telling && (2 * mostFound < telling || kept.length > MOST_GUESSES)) return new Map();
+  let kept = tallies.filter(({ found }) => found === mostFound);
+  // "florida gators" still means Florida, but "nowhere state" does not mean every state college.
+  if (2 * mostFound < telling) return new Map();
+  if (mostFound < telling && kept.length > MOST_GUESSES)
+    kept = kept.filter(({ entry, covers }) => shareOf(entry.stem, covers) === 1);
   // A short list has room for a college that was named in full, beside one word too many.
   if (kept.length < FEW && mostFound > 1)
     kept.push(...tallies.filter((tally) => tally.found === mostFound - 1 && isNamed(tally)));

@@ -83,6 +83,57 @@ test.each([
   ['&', []],
 ])('%j finds exactly %j', (query, ids) => expect(idsFor(query)).toEqual(ids));
 
+const rivals = indexOf(
+  [
+    ['Fox Valley Technical College', 'Dale', 'OH', 'evu.edu'],
+    ['Eastern Virginia Technical College', 'Shore', 'VA', 'eastern.edu'],
+    ['Missouri State University', 'Spring', 'MO', 'most.edu'],
+    ['Mississippi State University', 'Stark', 'MS', 'msst.edu'],
+    ['Dune College', 'Dune', 'KY', 'dune.edu'],
+    ['Sandy College', 'Dune', 'KY', 'sc.kctcs.edu'],
+    ['West Amarillo Community College', 'Amarillo', 'TX', 'west.edu'],
+    ['Vandermeer University', 'Nash', 'TN', 'vu.edu'],
+    ['Marietta College', 'River', 'OH', 'mc.edu'],
+    ['Marquette College', 'Lake', 'WI', 'mq.edu'],
+    ['SUNY Broome College', 'Bingham', 'NY', 'broome.edu'],
+    ['Bingham University', 'Vestal', 'NY', 'bing.edu', 'State University of New York at Bingham'],
+    ['Tarrant University', 'Bingham', 'NY', 'tu.edu'],
+    ['Amarillo College', 'Amarillo', 'TX', 'ac.edu'],
+    ['Texas A&M University', 'Station', 'TX', 'tamu.edu'],
+    ['University of Colorado-Aspen', 'Aspen', 'CO', 'uca.edu'],
+    ['University of Colorado Boulder', 'Boulder', 'CO', 'colorado.edu'],
+    ['Aspen College', 'Aspen', 'CO', 'aspen.edu'],
+    ['University of Wisconsin-Stout', 'Stout', 'WI', 'stout.edu'],
+    ['University of Wisconsin-Madison', 'Madison', 'WI', 'wisc.edu'],
+    ['Corwin College', 'Vernon', 'IA', 'corwin.edu'],
+    ['Corwin University', 'San Francisco', 'CA', 'cwu.edu'],
+    ...Array.from({ length: 40 }, (_, at) => [`Peak College ${at}`, 'Peak', 'CO', `p${at}.edu`]),
+  ].map(([name, city, state, domain, ...aliases]) =>
+    college(name, name, city, state, domain, 3, { aliases }),
+  ),
+);
+
+test.each([
+  ['a state’s code inside a name', 'va tech', 'Eastern Virginia Technical College'],
+  ['a customary short form', 'miss state', 'Mississippi State University'],
+  ['the start of a word as a nickname', 'vandy', 'Vandermeer University'],
+  ['a nickname spelled as it is said', 'mizzou', 'Missouri State University'],
+  ['the end of a word as a nickname', 'rillo', 'Amarillo College'],
+  ['a spelling by ear', 'markette', 'Marquette College'],
+  ['the initials of an alias', 'suny bingham', 'Bingham University'],
+  ['a system that only the domain names', 'kctcs dune', 'Sandy College'],
+  ['“cc” for a community college', 'amarillo cc', 'West Amarillo Community College'],
+  ['two single letters run together', 'texas am', 'Texas A&M University'],
+  ['initials turned round', 'cu aspen', 'University of Colorado-Aspen'],
+  ['a city’s initials', 'corwin sf', 'Corwin University'],
+  ['the campus whose domain is the name', 'colorado university', 'University of Colorado Boulder'],
+  ['a domain that starts the name', 'university of wisc', 'University of Wisconsin-Madison'],
+  ['a name before a nearby place', 'tarrant aspen', 'Tarrant University'],
+  ['a name beside a word that matches nothing', 'colorado buffaloes', 'University of Colorado Boulder'],
+])('among close rivals it understands %s: %s', (_, query, name) =>
+  expect(idsFor(query, rivals)[0]).toBe(name),
+);
+
 test('of two equal matches, the open campus comes first', () => {
   const twins = [false, true].map((active) =>
     college(`${active}`, 'Elm College', 'Elm', 'OH', 'elm.edu', 2, { active }),

@@ -41,7 +41,7 @@ function byName(index: CollegeIndex, text: string): College[] {
   return best([...scores], ([{ college, names }, score]) => {
     const inOrder =
       typed.length > 1 && names.some((name) => name.startsWith(whole) || whole.startsWith(name));
-    return score + standingOf(college) + (inOrder ? 0.08 : 0);
+    return score + standingOf(college) + (inOrder ? 0.1 : 0);
   }).map(([{ college }]) => college);
 }
 

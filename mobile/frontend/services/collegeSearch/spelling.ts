@@ -1,6 +1,6 @@
 import Fuse from 'fuse.js';
 import type { CollegeIndex, Word } from './buildIndex';
-import { countBits, isOneSlip, lettersOf, spelledOut } from './words';
+import { countBits, isOneSlip, lettersOf, soundOf, spelledOut } from './words';
 
 /** A word of the directory that a typed word may mean, and how likely that is, up to 1. */
 export interface Meaning {
@@ -10,6 +10,25 @@ export interface Meaning {
 
 export const completionsOf = (index: CollegeIndex, typed: string): Word[] =>
   index.wordsByInitial.get(typed.charAt(0))?.filter(({ text }) => text.startsWith(typed)) ?? [];
+
+function soundAlikes(index: CollegeIndex, typed: string): Meaning[] {
+  const sound = soundOf(typed);
+  return completionsOf(index, typed.charAt(0))
+    .filter(
+      (word) =>
+        Math.abs(word.text.length - typed.length) < 3 && (word.sound ??= soundOf(word.text)) === sound,
+    )
+    .map((word) => ({ word, likeness: sound.length > 3 ? 0.7 : 0.6 }));
+}
+
+/** A nickname keeps the start of a word ("vandy", "mizzou") or its end ("bama"). */
+function clippedFrom(index: CollegeIndex, typed: string): Meaning[] {
+  const start = typed.replace('zz', 'ss').replace(/(...(.))\2?(y|ie)$/, '$1');
+  const ended = [3, 4, 5].flatMap(
+    (cut) => index.wordsByLength.get(typed.length + cut)?.filter(({ text }) => text.endsWith(typed)) ?? [],
+  );
+  return [...completionsOf(index, start), ...ended].map((word) => ({ word, likeness: 0.7 }));
+}
 
 /** fuse.js is slow over every word, so it gets those of about the same length and letters. */
 function correctionsOf(index: CollegeIndex, typed: string): Meaning[] {
@@ -24,7 +43,8 @@ function correctionsOf(index: CollegeIndex, typed: string): Meaning[] {
   // It counts two swapped letters as two errors, and a word that merely holds the typed one as none.
   const slips = similar
     .filter(({ text }) => isOneSlip(typed, text))
-    .map((word) => ({ word, likeness: 0.75 }));
+    // A letter that the word lacks is a rarer slip than one dropped or moved.
+    .map((word) => ({ word, likeness: letters & ~word.letters ? 0.7 : 0.75 }));
   if (slips.length > 0 || typed.length < 5) return slips;
   return new Fuse(similar, { keys: ['text'], threshold: 0.35, distance: 10, includeScore: true })
     .search(typed, { limit: 5 })
@@ -51,6 +71,8 @@ export function meaningsOf(index: CollegeIndex, typed: string): Meaning[] {
   const meanings = exact ? [{ word: exact, likeness: 1 }, ...completions] : completions;
   // Even a real word may be a slip ("pittsburg"), but among short words nearly all are one slip apart.
   const shortest = exact ? 6 : meanings.length > 0 ? 4 : 3;
+  if (meanings.length === 0 && typed.length > 3)
+    meanings.push(...clippedFrom(index, typed), ...soundAlikes(index, typed));
   if (typed.length >= shortest) meanings.push(...correctionsOf(index, typed));
   return meanings.length > 0 || typed.length < 5 ? meanings : mistypedStarts(index, typed);
 }

@@ -2,6 +2,9 @@ const SPELLED_OUT = new Map([
   ['st', 'saint'],
   ['mt', 'mount'],
   ['ft', 'fort'],
+  ['fla', 'florida'],
+  ['miss', 'mississippi'],
+  ['nyc', 'york'],
 ]);
 
 /** People leave these out, and acronyms do. */
@@ -37,6 +40,15 @@ export function isOneSlip(a: string, b: string): boolean {
     (differing === 2 && endA === endB && a[start] === b[start + 1] && a[start + 1] === b[start])
   );
 }
+
+/** The consonants that are heard, so that "markette" is "marquette". */
+export const soundOf = (word: string): string =>
+  word
+    .replace(/ph/g, 'f')
+    .replace(/c(?=[eiy])|z/g, 's')
+    .replace(/[cq]/g, 'k')
+    .replace(/\B(gh|[aeiouyhw])/g, '')
+    .replace(/(.)\1+/g, '$1');
 
 /** A bit for each letter that the word holds. */
 export function lettersOf(word: string): number {
