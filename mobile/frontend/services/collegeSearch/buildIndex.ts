@@ -10,7 +10,7 @@ export interface Entry extends Omit<ReturnType<typeof describe>, 'terms' | 'whol
 export interface Word {
   text: string;
   letters: number;
-  /** Worked out when first needed, to keep the index quick to build. */
+  /** Worked out when first needed. */
   sound?: string;
   uses: (Term & { entry: Entry })[];
 }

@@ -34,12 +34,14 @@ const telling = (text: string) =>
     .filter((word) => !FILLERS.has(word))
     .map(spelledOut);
 
+const STATE_WORDS = new Map(Object.entries(STATE_NAMES).map(([code, name = '']) => [code, telling(name)]));
+
 /** Every word and whole name by which a student may look for a college. */
 export function describe({ name, aliases, city, state, domains }: College) {
   const shortName = name.replace(/^the |[ -]main campus$/gi, '');
   const [stem = [], ...rest] = shortName.split(BRANCH).map(telling);
   const words = stem.concat(...rest);
-  const [cityWords, stateWords] = [telling(city), telling(STATE_NAMES[state] ?? '')];
+  const [cityWords, stateWords] = [telling(city), STATE_WORDS.get(state) ?? []];
   const isOfState = words[0] === 'university' && words[1] === stateWords[0];
   // "University of Texas" in "University of Texas at Austin". The rest names the branch.
   const stemLength = isOfState && words.at(-1) === cityWords.at(-1) ? 1 + stateWords.length : stem.length;
@@ -58,18 +60,19 @@ export function describe({ name, aliases, city, state, domains }: College) {
 
   const nicknames = aliases.join().match(/[^/,;]+/g) ?? [];
   const labels = domains.map((domain) => domain.replace(/-|\..*/g, ''));
+  // The best-known campus often has the name for its domain.
+  const owned = labels.concat(labels.map((label) => label.replace(/^u/, '')));
   words.forEach((word, at) => {
-    // Of a system's campuses, the best known often has the name for its domain.
-    addTerm(word, labels.includes(word) || labels.includes(`u${word}`) ? TERM.owned : TERM.name, 1 << at);
+    addTerm(word, owned.includes(word) ? TERM.owned : TERM.name, 1 << at);
     addAcronym(0, at + 1);
-    // These pairs are shortened anywhere in a name: "texas am", "austin cc".
+    // As in "texas am", "austin cc".
     if (words[at - 1] === 'community' || (word.length === 1 && words[at - 1]?.length === 1))
       addAcronym(at - 1, at + 1);
   });
   addAcronym(stemLength, words.length);
   // Some turn their initials round: "cu denver".
   if (isOfState) addTerm(`${initials[1]}u`, TERM.place);
-  // An alias or a domain may be a word of the name, cut short or misspelled.
+  // An alias or domain may clip or misspell a word.
   const saidBy = (text: string) =>
     bitsFor(
       words,
@@ -82,7 +85,7 @@ export function describe({ name, aliases, city, state, domains }: College) {
     for (const word of alias) addTerm(word, TERM.alias, saidBy(word));
     if (alias.length > 1) addTerm(initialsOf(alias), TERM.place);
   }
-  for (const word of [...cityWords, ...stateWords, ...wordsOf(state)]) addTerm(word, TERM.place);
+  for (const word of [...cityWords, ...stateWords, state.toLowerCase()]) addTerm(word, TERM.place);
   if (cityWords.length > 1) addTerm(initialsOf(cityWords), TERM.place);
   if (name !== shortName) for (const word of telling(name).slice(words.length)) addTerm(word, TERM.place);
   // The state in a name may be said by its code: "ga state", "western ky".
