@@ -74,6 +74,7 @@ CREATE INDEX orders_held ON orders (courier_id) WHERE status IN ('accepted', 'pi
 CREATE INDEX orders_stalled ON orders (seq) WHERE stalled;
 CREATE INDEX orders_by_orderer ON orders (orderer_id, (ended_at IS NULL), seq);
 CREATE INDEX orders_ended_by_courier ON orders (courier_id, ended_at) WHERE ended_at IS NOT NULL;
+CREATE INDEX orders_for_earnings ON orders (courier_id, id) INCLUDE (type, drop_text, outcome) WHERE ended_at IS NOT NULL;
 
 CREATE TABLE order_events (
   seq bigserial PRIMARY KEY,

@@ -33,11 +33,16 @@ const EARNING = selectList('e', [
   'createdAt',
 ]);
 
+/** A courier's own orders lie together in an index. Only a repayment can be for one that they lost. */
+const ofOrder = (column: string) =>
+  `coalesce(o.${column}, (SELECT ${column} FROM orders WHERE id = e.order_id))`;
+
 export const readEarnings = (viewer: Viewer, page: PageQuery): Promise<EarningRow[]> =>
   sql(
-    `SELECT ${EARNING}, o.type AS "orderType", o.drop_text AS "dropoffName", p.status AS "payoutStatus",
-       CASE WHEN o.courier_id = $1 THEN o.outcome END AS outcome
-     FROM earnings e JOIN orders o ON o.id = e.order_id
+    `SELECT ${EARNING}, o.outcome, p.status AS "payoutStatus",
+       ${ofOrder('type')} AS "orderType", ${ofOrder('drop_text')} AS "dropoffName"
+     FROM earnings e
+       LEFT JOIN orders o ON o.courier_id = $1 AND o.id = e.order_id AND o.ended_at IS NOT NULL
        LEFT JOIN payouts p ON p.courier_id = $1 AND p.id = e.payout_id
      WHERE e.courier_id = $1 AND e.seq < $2 ORDER BY e.seq DESC LIMIT $3`,
     viewer.id,
