@@ -136,6 +136,7 @@ CREATE TABLE messages (
   sent_at timestamptz NOT NULL
 );
 CREATE INDEX messages_by_order ON messages (order_id, seq);
+CREATE INDEX messages_unread ON messages (order_id, recipient_id) WHERE NOT read;
 
 CREATE TABLE ratings (
   id uuid PRIMARY KEY,
