@@ -14,8 +14,6 @@ export default defineConfig({
   // Each worker runs a server and a browser.
   workers: 2,
   forbidOnly: Boolean(process.env.CI),
-  // A test that passes only on its second try is reported as flaky.
-  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: process.env.SHOTS === 'all' ? 600_000 : 120_000,
   expect: { timeout: 15_000 },
