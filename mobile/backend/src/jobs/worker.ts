@@ -16,6 +16,8 @@ export const workerOptions = {
   logger: workerLogger,
   useNodeTime: true,
   noHandleSignals: true,
+  // Only batched completions are awaited on stop. Otherwise a job that ends then would run again.
+  preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
 } satisfies RunnerOptions;
 
 export async function startWorker(databaseUrl: string): Promise<{ stop(): Promise<void> }> {
@@ -24,8 +26,6 @@ export async function startWorker(databaseUrl: string): Promise<{ stop(): Promis
     ...workerOptions,
     pgPool,
     concurrency: CONCURRENCY,
-    // Only batched completions are awaited on stop. Otherwise a job that ends then would run again.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     crontab: '* * * * * sweep ?max=1',
   });
   return {
