@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { createApp } from './app';
 import { startWorker } from './jobs/worker';
 import { log } from './log';
+import { limitLeftovers } from './middleware/leftovers';
 import { migrate } from './migrations';
 import { connect } from './models';
 import { provideRuntime, type Gateways } from './runtime';
@@ -29,6 +30,7 @@ export async function startApi(
 
   // Longer than a proxy's idle time, so that the proxy closes a kept connection first.
   const http = createServer({ keepAliveTimeout: 65_000 }, createApp(settings));
+  http.prependListener('request', limitLeftovers);
   const hub = openHub(settings.DATABASE_URL, http);
   admitSockets(hub.io);
   await once(http.listen(settings.PORT, settings.HOST), 'listening');

@@ -1,10 +1,10 @@
-import { LIMITS } from '@quadhop/contract';
-import { Router, urlencoded } from 'express';
+import { Router } from 'express';
 import { answerDeletionForm, showLegalPage } from '../controllers/legal.controller';
+import { readForm } from '../middleware/body';
 
 export const legalRoutes = Router()
   .get('/privacy', showLegalPage('privacy'))
   .get('/terms', showLegalPage('terms'))
   .get('/contact', showLegalPage('contact'))
   .get('/delete-account', showLegalPage('delete-account'))
-  .post('/delete-account', urlencoded({ limit: LIMITS.bodyBytes }), answerDeletionForm);
+  .post('/delete-account', readForm, answerDeletionForm);

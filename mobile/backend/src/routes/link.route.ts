@@ -1,5 +1,5 @@
-import { LIMITS, Refusal } from '@quadhop/contract';
-import { Router, urlencoded, type Request, type RequestHandler, type Response } from 'express';
+import { Refusal } from '@quadhop/contract';
+import { Router, type Request, type RequestHandler, type Response } from 'express';
 import {
   answerLink,
   showLink,
@@ -7,6 +7,7 @@ import {
   showPortrait,
   type Visit,
 } from '../controllers/link.controller';
+import { readForm } from '../middleware/body';
 import { LINK_SCRIPT } from '../pages/link';
 import { findLink, LINK_PATH } from '../services/handoffs/links';
 import { spendAllowance } from '../services/rateLimit';
@@ -31,7 +32,7 @@ export const linkRoutes = Router()
   .use(LINK_PATH, keepPrivate)
   .get(LINK_SCRIPT.path, (_request, response) => response.type('js').send(LINK_SCRIPT.source))
   .get(`${LINK_PATH}/:token`, withLink(showLink))
-  .post(`${LINK_PATH}/:token`, urlencoded({ limit: LIMITS.bodyBytes }), withLink(answerLink))
+  .post(`${LINK_PATH}/:token`, readForm, withLink(answerLink))
   .get(`${LINK_PATH}/:token/courier`, withLink(showPortrait))
   .use(LINK_PATH, (_request, _response, next) => next(new Refusal('not_found')))
   .use(LINK_PATH, showLinkError);
