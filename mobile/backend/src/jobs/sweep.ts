@@ -8,6 +8,7 @@ import { sweepContacts } from '../services/deletion/orders';
 import { sweepPhotos } from '../services/photos/store';
 import { sweepRateLimits } from '../services/rateLimit';
 import type { TaskName } from './tasks';
+import { unlockAbandonedJobs } from './unlock';
 
 /** Work that has a timed job of its own is left to it for this long. */
 const GRACE = 20_000;
@@ -40,9 +41,10 @@ const TIDYING = [
 
 /**
  * Runs every minute. It finds due work from the tables themselves, because a job
- * whose process was killed stays locked for four hours, and money cannot wait that long.
+ * whose process was killed is unlocked only after minutes, and money should not wait that long.
  */
 export async function sweep(): Promise<void> {
+  await unlockAbandonedJobs();
   for (const [task, overdueBy, ids] of DUE) {
     await sql(
       `SELECT count(graphile_worker.add_job($1, json_build_object('id', due.id), run_at => $2, job_key => $1 || due.id))
