@@ -33,6 +33,17 @@ export const blockPerson = (viewer: Viewer, { id }: Input<'blockPerson'>): Promi
     for (const order of open) tell(pair, 'job:unlisted', { id: order.id });
   });
 
+/** Whoever blocks a person's earlier account now blocks their next one too. */
+export async function extendBlocks(earlierId: string, nextId: string): Promise<void> {
+  await sql(
+    `INSERT INTO blocks (id, blocker_id, blocked_id, created_at)
+     SELECT gen_random_uuid(), blocker_id, $2, created_at FROM blocks WHERE blocked_id = $1 AND blocker_id <> $2
+     FOR UPDATE ON CONFLICT DO NOTHING`,
+    earlierId,
+    nextId,
+  );
+}
+
 export const listBlocks = (viewer: Viewer, page: PageQuery) =>
   sql<Pick<Block, 'id' | 'seq' | 'createdAt'> & { name: string }>(
     `SELECT b.id, b.seq, b.created_at AS "createdAt", u.name FROM blocks b JOIN users u ON u.id = b.blocked_id

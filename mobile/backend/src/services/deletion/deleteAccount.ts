@@ -1,5 +1,4 @@
 import { canonicalEmail, Refusal } from '@quadhop/contract';
-import { Op } from 'sequelize';
 import {
   Block,
   LOCKED,
@@ -59,7 +58,7 @@ async function erase(user: User): Promise<void> {
   await SavedLocation.destroy(theirs);
   await WaitlistEntry.destroy(theirs);
   await Notification.destroy(theirs);
-  await Block.destroy({ where: { [Op.or]: { blockerId: userId, blockedId: userId } } });
+  await Block.destroy({ where: { blockerId: userId } });
   await forgetCodes(user);
   await endSessions({ userId });
 
