@@ -87,6 +87,17 @@ test('suspension, switching off and a block each end news of jobs, but not of a 
   expect((await audience(() => deliver(courier, order)))['order:changed']).toEqual(['courier', 'orderer']);
 });
 
+test('closing and opening a campus reach everyone on it, and nobody else', async () => {
+  const { campus, orderer, audience } = await listening();
+  const members = SIGNED_IN.filter((role) => role !== 'otherCampus');
+  for (const action of ['close', 'open']) {
+    expect(await audience(() => admin('campuses', action, campus.id))).toEqual({
+      'account:changed': members,
+    });
+    expect((await orderer.call('getMe')).campus.active).toBe(action === 'open');
+  }
+});
+
 test('signing out drops that session’s socket, and no other', async () => {
   const { orderer, sockets } = await listening();
   const otherPhone = await listen(server.url, await startSession(orderer.id));

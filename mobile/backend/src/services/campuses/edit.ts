@@ -1,6 +1,7 @@
 import { centerOf, Refusal } from '@quadhop/contract';
 import type { CreationAttributes } from 'sequelize';
-import { Campus } from '../../models';
+import { Campus, User } from '../../models';
+import { tell } from '../../sockets/announce';
 import { checkInhabited, requirePosition } from './position';
 import { nameKey } from './values';
 
@@ -25,10 +26,15 @@ export async function editCampus(
     lat: changes.centerLat ?? campus.centerLat,
     lng: changes.centerLng ?? campus.centerLng,
   });
-  return campus.update({
+  await campus.update({
     ...changes,
     edited: true,
     ...(changes.name && { formerName: campus.formerName ?? campus.name }),
     ...(changes.domains && { domainsSuggested: false }),
   });
+  // The app reads its campus as part of the account.
+  const members = await User.findAll({ where: { campusId: campus.id }, attributes: ['id'], raw: true });
+  const memberIds = members.map(({ id }) => id);
+  tell(memberIds, 'account:changed');
+  return campus;
 }
