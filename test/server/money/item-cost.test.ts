@@ -1,7 +1,28 @@
 import { MINUTE } from '@quadhop/contract';
 import { expect, test } from 'vitest';
-import { admin, clock, deliver, key, makePair, orderAt, pickUp, uploadPhoto } from '../../support';
-import { answerCost, answerTo, cancel, claimCost, reportsOn, reread, times, wait } from '../../support/steps';
+import {
+  accept,
+  admin,
+  clock,
+  deliver,
+  key,
+  makeCourier,
+  makePair,
+  orderAt,
+  pickUp,
+  uploadPhoto,
+} from '../../support';
+import {
+  answerCost,
+  answerTo,
+  cancel,
+  claimCost,
+  giveBack,
+  reportsOn,
+  reread,
+  times,
+  wait,
+} from '../../support/steps';
 import { useServer } from '../../support/useServer';
 
 const server = useServer();
@@ -17,6 +38,8 @@ async function shopping() {
   }
   return { orderer, courier, order, settle };
 }
+
+const mailAbout = (report) => server.inbox.messages.find(({ text }) => text.includes(report.id)).text;
 
 test.each([
   [undefined, 1400, 1320],
@@ -113,8 +136,32 @@ test('after a decline the courier may deliver at the held amount, and the operat
   expect(await settle({ atHeldAmount: true })).toMatchObject({ captured: 1600, paidOut: 1520 });
 
   const reports = await reportsOn(order);
-  expect(reports).toMatchObject([{ kind: 'cost_shortfall', person: courier.email, amountCents: 300 }]);
+  expect(reports).toMatchObject([
+    { kind: 'cost_shortfall', person: courier.email, amountCents: 300, receipt: 'attached' },
+  ]);
+  expect(mailAbout(reports[0])).toContain('Receipt: attached');
   await admin('reports', 'repay', reports[0].id);
+  await server.drain();
+  expect(server.sandbox.ledger.order(order.id)).toMatchObject({ captured: 1600, paidOut: 1820 });
+});
+
+test('without a receipt of the courier’s own the delivery stands, and the operator repays only knowingly', async () => {
+  const { orderer, courier: former, order } = await shopping();
+  const photoId = await uploadPhoto(former);
+  await former.call('claimCost', { id: order.id, key: key(), amountCents: 1100, photoId });
+  await giveBack(former, order);
+  const courier = await makeCourier(server, orderer.campus);
+  await accept(courier, order);
+  await pickUp(courier, order, { itemCostActualCents: 1500 });
+  await answerCost(orderer, order, 1500, false);
+  await deliver(courier, order, { atHeldAmount: true });
+  await server.drain();
+
+  const [report] = await reportsOn(order);
+  expect(report).toMatchObject({ kind: 'cost_shortfall', receipt: 'missing' });
+  expect(mailAbout(report)).toContain('Receipt: missing');
+  await expect(admin('reports', 'repay', report.id)).rejects.toThrow('sent no receipt');
+  await admin('reports', 'repay', report.id, '--without-receipt');
   await server.drain();
   expect(server.sandbox.ledger.order(order.id)).toMatchObject({ captured: 1600, paidOut: 1820 });
 });

@@ -8,6 +8,12 @@ import { parseDollars, parseId } from './arguments';
 import { recorded } from './audit';
 import { limitedList, say } from './output';
 
+interface RepayOptions {
+  amount?: number;
+  chargeOrderer?: boolean;
+  withoutReceipt?: boolean;
+}
+
 export function addReportCommands(program: Command): void {
   const reports = program.command('reports').description('answer what waits for the operator');
   const onReport = (name: string, description: string) =>
@@ -18,11 +24,12 @@ export function addReportCommands(program: Command): void {
   onReport('repay', 'repay a courier’s claim for items')
     .option('--amount <dollars>', 'by default, all that was claimed', parseDollars)
     .option('--charge-orderer', 'record it as the orderer’s debt')
-    .action(async (id: string, { amount, chargeOrderer }: { amount?: number; chargeOrderer?: boolean }) => {
+    .option('--without-receipt', 'repay it although the courier sent no receipt')
+    .action(async (id: string, { amount, ...options }: RepayOptions) => {
       await recorded(
         'reports repay',
         (claim: Report) => ({ subjectId: id, amountCents: amount ?? claim.amountCents ?? 0 }),
-        () => repayClaim(id, { amountCents: amount, chargeOrderer }),
+        () => repayClaim(id, { amountCents: amount, ...options }),
       );
       say('The courier’s repayment is on its way.');
     });

@@ -1,6 +1,7 @@
 import { PARTIES, type Party } from '@quadhop/contract';
 import { Handoff, LOCKED, Order, sql, transaction, type User } from '../../models';
 import { removePhotos } from '../photos/store';
+import { IS_CLAIM, RECEIPT_OF_CLAIM } from '../reports/claims';
 import { mentionsOf, redact } from './mentions';
 
 const COLUMN_PREFIX = { sender: 'pickup', recipient: 'drop' } as const;
@@ -68,8 +69,8 @@ export async function removePhotosOf(userId: string): Promise<void> {
   const photos = await sql<{ id: string }>(
     `SELECT id FROM photos WHERE owner_id = $1
      UNION SELECT a.photo_id FROM attachments a JOIN orders o ON o.id = a.order_id WHERE o.orderer_id = $1
-     EXCEPT SELECT a.photo_id FROM reports r JOIN attachments a ON a.order_id = r.order_id AND a.kind = 'receipt'
-       WHERE r.status = 'open' AND r.kind IN ('purchase_claim', 'cost_shortfall')`,
+     EXCEPT SELECT a.photo_id FROM reports r JOIN attachments a ON ${RECEIPT_OF_CLAIM}
+       WHERE r.status = 'open' AND ${IS_CLAIM}`,
     userId,
   );
   await removePhotos(photos.map(({ id }) => id));

@@ -1,4 +1,5 @@
 import { sql } from '../../models';
+import { RECEIPT_STATE } from './claims';
 
 // What waits for the operator, oldest first.
 
@@ -12,8 +13,8 @@ export const listStalled = list(
 
 export const listReports = list(
   `SELECT id, kind, ${emailOf('user_id')} AS person, ${emailOf('about_user_id')} AS about, order_id AS "orderId",
-     amount_cents AS "amountCents", created_at AS "createdAt", text
-   FROM reports WHERE status = 'open' ORDER BY seq`,
+     amount_cents AS "amountCents", ${RECEIPT_STATE} AS receipt, created_at AS "createdAt", text
+   FROM reports r WHERE status = 'open' ORDER BY seq`,
 );
 
 export const listDebts = list(

@@ -2,6 +2,7 @@ import { formatCents } from '@quadhop/contract';
 import { Report, User, type ReportKind } from '../../models';
 import { listFacts } from '../../presenters/facts';
 import { runtime } from '../../runtime';
+import { receiptStateOf } from './claims';
 
 const REPORT_TITLES: Record<ReportKind, string> = {
   problem: 'A problem was reported',
@@ -27,6 +28,7 @@ export async function mailReport(id: string): Promise<void> {
     About: await emailOf(report.aboutUserId),
     Order: report.orderId,
     Amount: report.amountCents === null ? null : formatCents(report.amountCents),
+    Receipt: await receiptStateOf(report),
     Details: report.text,
   };
   const { mail, settings } = runtime();

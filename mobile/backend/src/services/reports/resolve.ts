@@ -1,12 +1,14 @@
 import { formatCents, Refusal } from '@quadhop/contract';
-import { LOCKED, Report, transaction, type Order, type User } from '../../models';
+import { LOCKED, Report, transaction, User, type Order } from '../../models';
 import { lockUser } from '../accounts/users';
+import { removePhotosOf } from '../deletion/orders';
 import { payCourier } from '../earnings/record';
 import { notify } from '../notifications/notify';
 import { lockOrder } from '../orders/access';
 import { BY_OPERATOR, recordEvent } from '../orders/history';
 import { lowerTip } from '../orders/tip';
 import { recordDebt } from '../payments/debts';
+import { isClaim, receiptStateOf } from './claims';
 
 // The operator's answers to reports. Those about money belong to a courier (`userId`) and an order.
 
@@ -14,6 +16,11 @@ type Decide = (
   report: Report,
   subject: { courier: User; order: Order } | null,
 ) => Promise<'done' | 'refused'>;
+
+/** The photos of a deleted orderer's order are gone, but for a receipt that an open claim needs. */
+async function dropKeptReceipt({ ordererId }: Order): Promise<void> {
+  if ((await User.findByPk(ordererId))?.deletedAt) await removePhotosOf(ordererId);
+}
 
 const decide = (id: string, work: Decide): Promise<Report> =>
   transaction(async () => {
@@ -25,14 +32,14 @@ const decide = (id: string, work: Decide): Promise<Report> =>
     await report.reload(LOCKED);
     if (report.status !== 'open')
       throw new Refusal('wrong_status', { message: 'That report is already closed' });
-    return report.update({ status: await work(report, subject) });
+    await report.update({ status: await work(report, subject) });
+    if (subject && isClaim(report)) await dropKeptReceipt(subject.order);
+    return report;
   });
-
-const isClaim = (report: Report) => report.kind === 'purchase_claim' || report.kind === 'cost_shortfall';
 
 export const repayClaim = (
   id: string,
-  options: { amountCents?: number; chargeOrderer?: boolean },
+  options: { amountCents?: number; chargeOrderer?: boolean; withoutReceipt?: boolean },
 ): Promise<Report> =>
   decide(id, async (report, subject) => {
     if (!subject || !isClaim(report) || !report.amountCents) {
@@ -42,6 +49,11 @@ export const repayClaim = (
     if (repaidCents < 1 || repaidCents > report.amountCents) {
       throw new Refusal('invalid', {
         message: `Repay between $0.01 and the ${formatCents(report.amountCents)} claimed`,
+      });
+    }
+    if (!options.withoutReceipt && (await receiptStateOf(report)) === 'missing') {
+      throw new Refusal('invalid', {
+        message: 'The courier sent no receipt. To repay them all the same, add --without-receipt',
       });
     }
     const { courier, order } = subject;
