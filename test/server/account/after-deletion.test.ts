@@ -2,6 +2,7 @@ import { DAY } from '@quadhop/contract';
 import { describe, expect, test } from 'vitest';
 import { sql, User } from '../../../mobile/backend/src/models';
 import {
+  accept,
   admin,
   adminList,
   clock,
@@ -14,7 +15,7 @@ import {
   uploadPhoto,
 } from '../../support';
 import { makeApplicant } from '../../support/applicants';
-import { answerTo } from '../../support/steps';
+import { answerTo, cancel, changeTip, claimPurchase, giveBack, reportsOn, times } from '../../support/steps';
 import { useServer } from '../../support/useServer';
 import { changeEmail, findInDatabase, newAddress, signUp } from './helpers';
 
@@ -92,6 +93,44 @@ describe('payment tokens', () => {
   });
 });
 
+describe('a receipt', () => {
+  const receiptsOf = ({ id }) => sql('SELECT 1 FROM attachments WHERE uploaded_by = $1', id);
+
+  test('is not kept for another courier’s claim on the same order', async () => {
+    const { campus, orderer, courier } = await makePair(server);
+    const order = await orderAt('accepted', orderer, courier, { itemCostEstimateCents: 1000 });
+    const photoId = await uploadPhoto(courier);
+    await courier.call('claimCost', { id: order.id, key: key(), amountCents: 900, photoId });
+    await giveBack(courier, order);
+    const next = await makeCourier(server, campus);
+    await accept(next, order);
+    await cancel(orderer, order, 200);
+    await claimPurchase(next, order, 900);
+
+    await courier.call('deleteMe');
+    clock.advance(2 * DAY);
+    await server.drain();
+    expect(await receiptsOf(courier)).toEqual([]);
+    expect(await receiptsOf(next)).toHaveLength(1);
+  });
+
+  test('goes with its claim, even if the deleted orderer had no card and something still stands', async () => {
+    const { orderer, courier } = await makePair(server);
+    const order = await orderAt('accepted', orderer, courier, { itemCostEstimateCents: 1000 });
+    await cancel(orderer, order, 200);
+    await claimPurchase(courier, order, 900);
+    await admin('couriers', 'suspend', orderer.email, '--reason', 'Kept an order');
+    await orderer.call('removeCard');
+    await orderer.call('deleteMe');
+
+    await admin('reports', 'repay', (await reportsOn(order))[0].id);
+    clock.advance(2 * DAY);
+    await server.drain();
+    await server.drain();
+    expect(await receiptsOf(courier)).toEqual([]);
+  });
+});
+
 describe('signing up again', () => {
   async function makeDebtor() {
     const pair = await makePair(server);
@@ -143,6 +182,18 @@ describe('signing up again', () => {
     await orderer.call('changeTip', { id, key: key(), tipCents: 0 });
     await server.drain();
     expect((await rowOf(again)).unrecoveredTipCutCents).toBe(1000);
+  });
+
+  test('gives no fresh $20 of tip cuts on the deleted account’s deliveries', async () => {
+    const { orderer, courier } = await makePair(server);
+    const [first, second] = await times(2, () => orderAt('delivered', orderer, courier, { tipCents: 2000 }));
+    await changeTip(orderer, first, 500);
+    await courier.call('deleteMe');
+    await signUp(server, courier.email);
+
+    expect(await changeTip(orderer, second, 1500)).toMatchObject({ tipCents: 1500 });
+    await server.drain();
+    expect(await changeTip(orderer, second, 0)).toMatchObject({ tipCents: 1500, tipUnderReviewCents: 0 });
   });
 
   test('sheds no suspension, however often, until the operator lifts it', async () => {

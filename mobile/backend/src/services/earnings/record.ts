@@ -1,5 +1,5 @@
 import type { EarningKind } from '@quadhop/contract';
-import { Earning, Payout, type User } from '../../models';
+import { Earning, Payout, sql, type User } from '../../models';
 import { tell } from '../../sockets/announce';
 import { sendPayout } from './payouts';
 
@@ -29,4 +29,15 @@ export async function recordTipCut(courier: User, order: { id: string }, cutCent
   await courier.update({ unrecoveredTipCutCents: courier.unrecoveredTipCutCents + cutCents });
   await Earning.create({ courierId: courier.id, orderId: order.id, kind: 'tip_change', tipCents: -cutCents });
   tell([courier.id], 'earnings:changed');
+}
+
+/** Counts every account that has had one of their addresses, since a deleted account's cuts move to the next. */
+export async function unrecoveredCutsOf(courier: User): Promise<number> {
+  const others = await sql<{ cents: number }>(
+    `SELECT unrecovered_tip_cut_cents AS cents FROM users WHERE id <> $1 AND id IN (
+       SELECT other.user_id FROM address_marks own JOIN address_marks other USING (address_digest)
+       WHERE own.user_id = $1)`,
+    courier.id,
+  );
+  return others.reduce((sum, { cents }) => sum + cents, courier.unrecoveredTipCutCents);
 }

@@ -12,7 +12,7 @@ import type { Order, User } from '../../models';
 import { receiptOf } from '../../presenters/order';
 import type { Viewer } from '../accounts/sessions';
 import { lockUser } from '../accounts/users';
-import { recordTipCut } from '../earnings/record';
+import { recordTipCut, unrecoveredCutsOf } from '../earnings/record';
 import { notify } from '../notifications/notify';
 import { confirmCapture, withHold, type Charge } from '../payments/holds';
 import { captureHold } from '../payments/operations';
@@ -72,7 +72,7 @@ async function planTip(order: Order, courier: User, tipCents: number, by: By): P
   const cutCents = order.tipCents - tipCents;
   if (cutCents === 0) {
     await recordEvent(order, 'tip_kept', by, { amountCents: tipCents });
-  } else if (courier.unrecoveredTipCutCents + cutCents > LIMITS.unrecoveredTipCutCents) {
+  } else if ((await unrecoveredCutsOf(courier)) + cutCents > LIMITS.unrecoveredTipCutCents) {
     await order.update({ tipUnderReviewCents: tipCents });
     await recordEvent(order, 'tip_under_review', by, { amountCents: tipCents });
     await fileReport({
