@@ -171,7 +171,7 @@ export const account = {
     },
     owed: {
       title: 'Anything owed still stands',
-      hint: 'We still send payouts that we owe you. A debt or a suspension returns if you sign up again.',
+      hint: 'We still send payouts that we owe you. A debt, a suspension or a block returns if you sign up again.',
     },
     submit: 'Delete my account',
     confirmTitle: 'Delete your account?',
