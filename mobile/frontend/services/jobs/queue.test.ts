@@ -5,6 +5,7 @@ import { createFakeServer } from '../../../../dev/fake';
 import { orderRequest } from '../../../../dev/fake/requests';
 import { createFakeDevice } from '../../../../test/app/fakeDevice';
 import { openAccount } from '../account';
+import { queryKey } from '../queryKeys';
 import { slotStorage, storageArea } from '../storage';
 import { MOVES } from './moves';
 import { jobQueueOf } from './queue';
@@ -23,11 +24,11 @@ function prepare() {
   }
 
   /** Each call is a fresh start of the app, with only what the phone has stored. */
-  async function start({ me, token } = riley) {
+  async function start({ me, token, call } = riley) {
     onlineManager.setOnline(true);
     const account = await openAccount({
       id: me.id,
-      server: server.backend.withToken(token),
+      server: { ...server.backend.withToken(token), call },
       storage: slotStorage(storageArea(me.id)),
       photos,
       onExpired() {},
@@ -46,7 +47,7 @@ function prepare() {
       });
       return photo;
     }
-    return { ...queue, tap, moves: account.storage.open(MOVES).read };
+    return { ...queue, account, tap, moves: account.storage.open(MOVES).read };
   }
 
   const order = (id) => sam.call('getOrder', { id });
@@ -88,6 +89,28 @@ test.each(['uploadPhoto', 'pickUp', 'deliver'])('a lost reply to %s ends in one 
   expect(await queue.moves()).toEqual([]);
   expect(new Set(sent('pickUp', 'deliver').map(({ args }) => args.key)).size).toBe(2);
   expect((await riley.call('listEarnings')).items).toHaveLength(1);
+});
+
+test('an approval that comes while the queue is asking about it sends the delivery at once', async () => {
+  const { riley, hold, start, order } = prepare();
+  const id = await hold();
+  const job = await riley.call('pickUp', { id, key: key() });
+  const unapproved = { ...job, itemCostActualCents: 1500, costAskedAt: new Date().toISOString() };
+  const queue = await start({
+    ...riley,
+    async call(name, args) {
+      if (name !== 'getJob') return riley.call(name, args);
+      show({ ...unapproved, costApprovedCents: 1500 });
+      void queue.syncJob(id);
+      return unapproved;
+    },
+  });
+  const show = (held) => queue.account.queries.setQueryData(queryKey('listMyJobs'), [held]);
+  show(unapproved);
+  await queue.tap('deliver', id);
+
+  await queue.sync();
+  expect(await order(id)).toMatchObject({ status: 'delivered' });
 });
 
 test('a refusal stops only its job, and a correction takes its place and time', async () => {

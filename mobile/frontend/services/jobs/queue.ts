@@ -20,6 +20,7 @@ function createJobQueue({ call, queries, storage }: Account, photos: PhotoFiles)
   const moves = storage.open(MOVES);
   const drafts = jobDrafts(storage.open(DRAFTS), photos);
   const running = new Map<string, Promise<void>>();
+  const askedAgain = new Set<string>();
 
   const amend = ({ key }: Move, fields: Partial<Move>) =>
     moves.update((all) => all.map((move) => (move.key === key ? { ...move, ...fields } : move)));
@@ -76,19 +77,25 @@ function createJobQueue({ call, queries, storage }: Account, photos: PhotoFiles)
       }
     } catch {
       // Nothing was decided, so the move waits for the next sync.
-    } finally {
-      running.delete(id);
     }
+  }
+
+  /** News that comes during a try, such as an approval, may be newer than what stopped that try. */
+  async function drainAsAsked(id: string) {
+    do await drain(id);
+    while (askedAgain.delete(id));
+    running.delete(id);
   }
 
   /** Never rejects. */
   function syncJob(id: string): Promise<void> {
-    const run = running.get(id) ?? drain(id);
+    if (running.has(id)) askedAgain.add(id);
+    const run = running.get(id) ?? drainAsAsked(id);
     running.set(id, run);
     return run;
   }
 
-  const jobIds = async () => (await moves.read()).map(({ jobId }) => jobId);
+  const jobIds = async () => [...new Set((await moves.read()).map(({ jobId }) => jobId))];
 
   return {
     drafts,
