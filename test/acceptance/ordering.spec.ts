@@ -13,6 +13,7 @@ import {
   restart,
   shot,
   test,
+  untilStored,
 } from '../browser';
 import { pickCollege } from '../browser/applicant';
 import { jobCards } from '../browser/courier';
@@ -118,6 +119,7 @@ test('11. Offline guard: submit is disabled, the banner shows, and the draft sur
     photo: 'tomato',
   });
 
+  await untilStored(page, '"getMe"');
   await goOffline(page);
   await expect(page.getByRole('status').filter({ hasText: 'You’re offline' })).toBeVisible();
   await expect(button(page, 'Go to checkout')).toBeDisabled();

@@ -14,9 +14,15 @@ export const card = (page: Page, name: Name) => page.getByRole('group', { name, 
 /** From Home, by the tile's title. */
 export const startRequest = (page: Page, tile: string) => button(page, new RegExp(`^${tile}`)).click();
 
+/** The list is replaced a moment after the typing, and a tap that spans that moment is lost. */
+export async function searchPlaces(page: Page, text: string) {
+  await page.getByRole('searchbox').fill(text);
+  await expect(button(page, 'Drop a pin')).toContainText(text);
+}
+
 async function searchFor(page: Page, end: 'Pickup' | 'Drop-off', text: string) {
   await button(page, new RegExp(`^${end}`)).click();
-  await page.getByRole('searchbox').fill(text);
+  await searchPlaces(page, text);
   return page.getByRole('dialog', { name: end });
 }
 

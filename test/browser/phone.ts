@@ -1,9 +1,13 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { jpeg } from '../support';
 
 export const goOffline = (page: Page) => page.context().setOffline(true);
 
 export const goOnline = (page: Page) => page.context().setOffline(false);
+
+/** The app stores what it has fetched a moment later, so a restart that needs it must wait. */
+export const untilStored = (page: Page, text: string) =>
+  expect.poll(() => page.evaluate(() => Object.entries(localStorage).join())).toContain(text);
 
 /** Closes and reopens the app, online or not. */
 export async function restart(page: Page) {

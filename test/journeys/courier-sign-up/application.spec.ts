@@ -10,6 +10,7 @@ import {
   saveOnProviderPage,
   shot,
   test,
+  untilStored,
 } from '../../browser';
 import { answerDialog, button, heading, textbox } from '../../browser/account';
 import { giveStudentId } from '../../browser/applicant';
@@ -32,7 +33,8 @@ test('the application keeps what was entered through refusals, going back and re
   const page = await open(await makeUser(server, campus, { name: LONG.name, card: null }), {
     viewport: { width: 320, height: 568 },
   });
-  async function resume() {
+  async function resume(saved) {
+    await untilStored(page, saved);
     await restart(page);
     await openTab(page, 'Courier');
     await expect(heading(page, 'Almost there')).toBeVisible();
@@ -52,7 +54,7 @@ test('the application keeps what was entered through refusals, going back and re
   await button(page, 'Continue').click();
   await expect(page.getByText('Step 2 of 4')).toBeVisible();
 
-  await resume();
+  await resume('"phone":"+12025550199"');
   await button(page, 'Continue').click();
   await expect(page.getByRole('alert')).toHaveText([/student ID card/, /Confirm this/]);
   await textbox(page, 'Student ID number').fill('700100200');
@@ -74,7 +76,7 @@ test('the application keeps what was entered through refusals, going back and re
   await button(page, 'Continue').click();
   await expect(page.getByText('Step 3 of 4')).toBeVisible();
 
-  await resume();
+  await resume('"studentIdLast4":"0201"');
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('700100201');
   await button(page, 'Add payout account').click();
   await saveOnProviderPage(page, 'works');

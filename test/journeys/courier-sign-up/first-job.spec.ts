@@ -11,6 +11,7 @@ import {
   saveOnProviderPage,
   shot,
   test,
+  untilStored,
 } from '../../browser';
 import { button, enterMailedCode, fillSignUp, heading, mailedCode, textbox } from '../../browser/account';
 import { collegeRows, giveStudentId, pickCollege, searchFor } from '../../browser/applicant';
@@ -76,6 +77,7 @@ test('from the first screen to the first accepted job', async ({ server, open })
     await shot(page, 'courier-how-it-works');
     await button(page, 'See open jobs').click();
     await expect(jobCards(page)).toHaveCount(1);
+    await untilStored(page, '"courierIntroSeen":true');
     await restart(page);
     await openTab(page, 'Courier');
     await acceptJob(page);

@@ -9,6 +9,7 @@ import {
   restart,
   shot,
   test,
+  untilStored,
 } from '../../browser';
 import { answerDialog, button, enterMailedCode, fillSignUp, heading, textbox } from '../../browser/account';
 import { collegeRows, pickCollege, searchFor } from '../../browser/applicant';
@@ -115,9 +116,8 @@ test('the directory is kept on the phone, revalidated, and searched offline', as
   const campus = await makeCampus();
   const page = await open(await makeUser(server, null, { email: `sam@${campus.domains[0]}` }));
   await expect(collegeRows(page, 'Matches your email')).toHaveCount(1);
-  await page.waitForFunction(() => Object.keys(localStorage).some((key) => key.includes('listCampuses')));
-  // The account is stored a moment after it arrives.
-  await page.waitForFunction(() => Object.values(localStorage).some((value) => value.includes('"getMe"')));
+  await untilStored(page, 'listCampuses');
+  await untilStored(page, '"getMe"');
 
   const asked = page.waitForResponse(`${server.url}/api/campuses`);
   await restart(page);

@@ -16,7 +16,11 @@ import { alert, button, goBack, openOrder, textbox } from '../../browser/orderer
 
 const bubbles = (page) => page.getByRole('article');
 const bubble = (page, name) => page.getByRole('article', { name, exact: true });
-const tapFiveTimes = (target) => target.evaluate((element) => [1, 2, 3, 4, 5].forEach(() => element.click()));
+
+async function tapFiveTimes(target) {
+  await expect(target).toBeEnabled();
+  await target.evaluate((element) => [1, 2, 3, 4, 5].forEach(() => element.click()));
+}
 
 async function openChat(page) {
   await openOrder(page);
@@ -83,6 +87,7 @@ test('a failed message survives a restart, and its retry sends it once', async (
   const { id } = await orderAt('accepted', orderer, courier);
   const page = await open(orderer);
   await openChat(page);
+  await expect(page.getByRole('heading', { name: 'No messages yet' })).toBeVisible();
 
   await goOffline(page);
   await write(page, 'I’m in the basement');

@@ -91,7 +91,10 @@ test('three taps, a lost reply, a restart and a retry make one order and one hol
   open,
 }) => {
   const { page, orderer, ledger } = await atCheckout({ server, open }, 'works', { photo: 'plum' });
-  await page.route(`${server.url}/api/**/orders`, async (route) => {
+  // The retry comes before Home has heard what became of the first try.
+  await page.route(`${server.url}/api/**/checkouts/*`, () => undefined);
+  const orders = `${server.url}/api/**/orders`;
+  await page.route(orders, async (route) => {
     await route.fetch();
     await route.abort();
   });
@@ -101,9 +104,7 @@ test('three taps, a lost reply, a restart and a retry make one order and one hol
   await shot(page, 'checkout-unanswered');
   expect(await activeOrders(orderer)).toHaveLength(1);
 
-  await page.unrouteAll();
-  // The retry comes before Home has heard what became of the first try.
-  await page.route(`${server.url}/api/**/checkouts/*`, () => undefined);
+  await page.unroute(orders);
   await restart(page);
   await startRequest(page, 'Dining hall');
   await goToCheckout(page);

@@ -11,6 +11,7 @@ import {
   fillRequest,
   goBack,
   goToCheckout,
+  searchPlaces,
   startPin,
   startRequest,
   submitOrder,
@@ -125,7 +126,7 @@ test('places are searched, remembered, and saved only on request', async ({ serv
   await fillRequest(page, { from: 'Physics' });
   expect(await orderer.call('listLocations')).toEqual([]);
   await button(page, /^Drop-off/).click();
-  await page.getByRole('searchbox').fill('libary');
+  await searchPlaces(page, 'libary');
   await page.getByRole('button', { name: 'Main Library' }).click();
   await choice(page, 'Lobby').click();
   await page.getByRole('switch', { name: 'Save this location' }).click();
@@ -212,7 +213,7 @@ test('among plain buildings, a dining hall is suggested and a typed room is kept
   await button(page, 'The Diner').click();
 
   await button(page, /^Drop-off/).click();
-  await page.getByRole('searchbox').fill('maple 4102');
+  await searchPlaces(page, 'maple 4102');
   await button(page, 'Maple Hall, room 4102').click();
   await descriptionBox(page).fill('Pancakes');
   await goToCheckout(page);

@@ -1,7 +1,7 @@
 import type { BrowserContext } from '@playwright/test';
 import { shot, type Locator, type Page } from '../../browser';
 import { openNextStop } from '../../browser/courier';
-import { button, card, openOrder, textbox } from '../../browser/orderer';
+import { button, card, openOrder, searchPlaces, textbox } from '../../browser/orderer';
 
 export const ITEM = 'Laptop charger';
 
@@ -37,7 +37,7 @@ export async function openBoth(open, { orderer, courier }, item = ITEM) {
 }
 
 export async function chooseSpot(form: Page, place: string, detail: string) {
-  await form.getByRole('searchbox').fill(place);
+  await searchPlaces(form, place);
   await form
     .getByRole('dialog', { name: 'Where to meet' })
     .getByRole('button', { name: place })

@@ -19,6 +19,7 @@ import {
   tapDelivered,
   test,
   text,
+  untilStored,
   watchOrder,
 } from './helpers';
 
@@ -42,7 +43,8 @@ test('a whole kiosk job is done with no signal, across restarts, and syncs once'
   const page = await open(courier);
   await openMyJobs(page);
   await expect.poll(() => keptPhotos(page)).toBe(1);
-  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('Order 4417');
+  await untilStored(page, 'jobPhotos');
+  await untilStored(page, 'Order 4417');
 
   await goOffline(page);
   await restart(page);
@@ -99,7 +101,7 @@ test('two queued deliveries keep their own photos when the app closes mid-upload
   }
 
   const stuck = [];
-  await page.route('**/api/photos/*', (route) => void stuck.push(route), { times: 2 });
+  await page.route('**/api/photos/*', (route) => (stuck.length < 2 ? stuck.push(route) : route.continue()));
   await goOnline(page);
   await expect.poll(() => stuck.length).toBe(2);
   await restart(page);
@@ -163,14 +165,16 @@ test.describe('a queued "Delivered" behind an unapproved cost', () => {
     expect(await ledgerOf(server, order)).toMatchObject({ captured: 1900, paidOut: 1820 });
   });
 
-  test('goes even if the news of its approval is lost', async ({ server, open }) => {
+  test('goes even if the news of its approval is lost', async ({ server, open, advanceClock }) => {
     const { orderer, order, page } = await waitingForApproval(server, open);
     await page.routeWebSocket(/socket\.io/, () => undefined);
     await Promise.all([page.waitForResponse('**/jobs/mine'), restart(page)]);
     await openMyJobs(page);
     await expect(text(page, 'Waiting to sync')).toBeVisible();
     await orderer.call('answerCost', { id: order.id, key: key(), amountCents: 1500, approve: true });
-    await expect(heading(page, 'You hold no jobs')).toBeVisible({ timeout: 30_000 });
+    await advanceClock(MINUTE);
+    await expect(heading(page, 'You hold no jobs')).toBeVisible();
+    expect(await ledgerOf(server, order)).toMatchObject({ captured: 1900, paidOut: 1820 });
   });
 
   test('goes at the held amount after ten minutes of silence', async ({ server, open, advanceClock }) => {
