@@ -1,11 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Modal, RefreshControl, ScrollView } from 'react-native';
+import { AccessibilityInfo, RefreshControl, ScrollView } from 'react-native';
+import { Overlay } from '@/components/ui/Overlay';
 import { createFakeDevice, createFakeServer, happen, launch, setNetwork } from '../../test/app/launch';
+import { backInSheet } from '../../test/app/overlay';
 
 // What a browser cannot show: the keyboard, the system's back, pulling to refresh and a phone's screen reader.
 
 const press = (name, role = 'button') => happen(() => fireEvent.press(screen.getByRole(role, { name })));
-const goBack = () => happen(() => screen.UNSAFE_getByType(Modal).props.onRequestClose());
+const goBack = () => happen(backInSheet);
 
 let server, device;
 beforeEach(async () => {
@@ -35,7 +37,7 @@ test('an amount’s number pad can be closed, and a form’s errors are spoken',
 test('no list around a sheet takes its first tap to close the keyboard', async () => {
   await press('Courier', 'tab');
   await press(/Where are you heading/);
-  const around = screen.UNSAFE_getAllByType(ScrollView).filter((list) => list.findAllByType(Modal).length);
+  const around = screen.UNSAFE_getAllByType(ScrollView).filter((list) => list.findAllByType(Overlay).length);
   expect(around.map(({ props }) => props.keyboardShouldPersistTaps)).toEqual(['handled']);
 });
 

@@ -1,8 +1,9 @@
 import '@/locales';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
-import { Modal } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { Button, Sheet } from '@/components/ui';
+import { Overlay } from '@/components/ui/Overlay';
+import { backInSheet } from '../../../test/app/overlay';
 import { DialogProvider, useDialog } from './DialogContext';
 
 const onAnswer = jest.fn();
@@ -25,7 +26,7 @@ const wrapper = ({ children }) => (
 );
 
 const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
-const goBack = () => act(async () => screen.UNSAFE_getByType(Modal).props.onRequestClose());
+const goBack = () => act(async () => backInSheet());
 
 beforeEach(async () => {
   jest.clearAllMocks();
@@ -34,7 +35,7 @@ beforeEach(async () => {
 });
 
 test('a dialog shows inside the open sheet, and outlives it', async () => {
-  expect(within(screen.UNSAFE_getByType(Modal)).getByText('Give it back?')).toBeVisible();
+  expect(within(screen.UNSAFE_getByType(Overlay)).getByText('Give it back?')).toBeVisible();
   screen.rerender(<Page open={false} />);
   await press('Yes');
   expect(onAnswer.mock.calls).toEqual([[true]]);

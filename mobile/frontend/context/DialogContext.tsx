@@ -36,7 +36,7 @@ const AskContext = createContext<Ask | null>(null);
 const LayersContext = createContext<Layers>({});
 
 /**
- * Dialogs show one at a time. iOS cannot present a modal beside another, so a dialog is no modal of its own:
+ * Dialogs show one at a time. A dialog has no window of its own, so no sheet can come above it:
  * it is drawn inside the topmost open one, or over the app when there is none.
  */
 export function DialogProvider({ children }: { children: ReactNode }) {
@@ -87,7 +87,7 @@ export function useDialogLayer() {
 
 /**
  * While a sheet or photo is open, its screen must stay in front. Android hides the modal of a covered screen,
- * and the dialogs in it; iOS takes no more touches if a modal goes while a camera or sheet is above it.
+ * and the dialogs in it; iOS would leave it over the new screen.
  */
 export const useIsModalOpen = (): boolean => !!use(LayersContext).top;
 

@@ -2,6 +2,7 @@ import * as Linking from 'expo-linking';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Platform, Share } from 'react-native';
 import type { OtherApps } from '@/services/otherApps';
+import { withSystemScreen } from '@/services/systemScreen';
 
 const ios = Platform.OS === 'ios';
 
@@ -20,10 +21,10 @@ export const apps: OtherApps = {
         : `https://www.google.com/maps/dir/?api=1&destination=${lat}%2C${lng}&travelmode=walking`,
     ),
   async openWeb(url) {
-    await openBrowserAsync(url);
+    await withSystemScreen(() => openBrowserAsync(url));
   },
   async share(message) {
-    await Share.share({ message });
+    await withSystemScreen(() => Share.share({ message }));
   },
   openSettings: () => Linking.openSettings(),
 };

@@ -1,6 +1,7 @@
 import { createURL } from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import type { ProviderPages } from '@/services/providerPages';
+import { withSystemScreen } from '@/services/systemScreen';
 
 export const providerPages: ProviderPages = {
   get returnUrl() {
@@ -9,7 +10,9 @@ export const providerPages: ProviderPages = {
 
   async open(url) {
     // An ephemeral session shares no cookies with Safari, so iOS doesn't ask about "signing in".
-    const result = await openAuthSessionAsync(url, providerPages.returnUrl, { preferEphemeralSession: true });
+    const result = await withSystemScreen(() =>
+      openAuthSessionAsync(url, providerPages.returnUrl, { preferEphemeralSession: true }),
+    );
     return result.type === 'success' ? Object.fromEntries(new URL(result.url).searchParams) : null;
   },
 };

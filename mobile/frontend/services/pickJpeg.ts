@@ -1,5 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { withSystemScreen } from './systemScreen';
 
 /** Enough to read a receipt, and a few hundred kilobytes to send from a dorm's weak signal. */
 const LONGEST_SIDE = 1600;
@@ -31,7 +32,7 @@ export async function pickJpeg(source: PhotoOrigin): Promise<PickResult> {
     return { status: 'denied' };
   const launch = source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
   try {
-    const asset = (await launch({ mediaTypes: 'images' })).assets?.[0];
+    const asset = (await withSystemScreen(() => launch({ mediaTypes: 'images' }))).assets?.[0];
     return asset ? { status: 'picked', uri: await toJpeg(asset.uri) } : { status: 'cancelled' };
   } catch (error) {
     if (isDenial(error)) return { status: 'denied' };

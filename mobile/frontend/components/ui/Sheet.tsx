@@ -29,7 +29,7 @@ function Panel({ title, subtitle, onClose, onBack, ...body }: PanelProps) {
   const insets = useSafeAreaInsets();
   const [translateY] = useState(() => new Animated.Value(RISE));
 
-  // Only the way in is animated: iOS refuses to present a picker or a web page while a modal is sliding out.
+  // Only the way in is animated, since a sheet's owner may remove it at any time.
   useEffect(() => {
     const rise = Animated.timing(translateY, {
       toValue: 0,
