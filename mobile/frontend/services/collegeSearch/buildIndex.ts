@@ -2,7 +2,7 @@ import type { College } from '@quadhop/contract';
 import { describe, type Term } from './describe';
 import { lettersOf } from './words';
 
-export interface Entry extends Omit<ReturnType<typeof describe>, 'terms' | 'wholes'> {
+export interface Entry extends Omit<ReturnType<typeof describe>, 'terms' | 'wholes' | 'slips'> {
   at: number;
   college: College;
 }
@@ -21,14 +21,14 @@ export class CollegeIndex {
   readonly wordsByInitial = new Map<string, Word[]>();
   readonly wordsByLength = new Map<number, Word[]>();
   readonly wholes = new Map<string, { entry: Entry; bonus: number }[]>();
-  readonly namesByLength = new Map<number, { entry: Entry; name: string }[]>();
+  readonly namesByLength = new Map<number, { entry: Entry; name: string; bonus: number }[]>();
 
   add(college: College): void {
-    const { terms, wholes, ...shape } = describe(college);
+    const { terms, wholes, slips, ...shape } = describe(college);
     const entry = { ...shape, college, at: this.colleges.push(college) - 1 };
     for (const [text, { weight, covers }] of terms) this.word(text).uses.push({ entry, weight, covers });
     for (const [text, bonus] of wholes) append(this.wholes, text, { entry, bonus });
-    for (const name of shape.names) append(this.namesByLength, name.length, { entry, name });
+    for (const [name, bonus] of slips) append(this.namesByLength, name.length, { entry, name, bonus });
   }
 
   private word(text: string): Word {

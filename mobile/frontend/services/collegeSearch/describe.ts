@@ -14,7 +14,7 @@ const TERM = {
 };
 
 /** What a query earns by being, as a whole, one of a college's names. */
-export const WHOLE = { name: 1, nameWithSlip: 0.75, domain: 0.3, alias: 0.22 };
+const WHOLE = { name: 1, nameWithSlip: 0.75, domain: 0.3, alias: 0.22, short: 0.2, shortWithSlip: 0.1 };
 
 export interface Term {
   weight: number;
@@ -98,10 +98,18 @@ export function describe({ name, aliases, city, state, domains }: College) {
 
   const joined = (text: string) => wordsOf(text).join('');
   const names = [...new Set([name, shortName])].map(joined);
+  // The other words tell what "est" means in "est virginia state". One word alone may be another's start.
+  const kept = wordsOf(shortName).filter((word) => !FILLERS.has(word) && !GENERIC.has(word));
+  const shorts = kept.length > 1 ? [kept.join('')] : [];
   return {
     terms,
     names,
+    slips: new Map([
+      ...shorts.map((short) => [short, WHOLE.shortWithSlip] as const),
+      ...names.map((whole) => [whole, WHOLE.nameWithSlip] as const),
+    ]),
     wholes: new Map([
+      ...shorts.map((short) => [short, WHOLE.short] as const),
       ...nicknames.map((nickname) => [joined(nickname), WHOLE.alias] as const),
       ...labels.map((label) => [label, WHOLE.domain] as const),
       ...names.map((whole) => [whole, WHOLE.name] as const),

@@ -1,6 +1,5 @@
 import { best, MOST_RESULTS, standingOf } from './best';
 import type { CollegeIndex, Entry } from './buildIndex';
-import { WHOLE } from './describe';
 import { meaningsOf } from './spelling';
 import { countBits, FILLERS, GENERIC, isOneSlip } from './words';
 
@@ -88,8 +87,8 @@ export function scoreWords(index: CollegeIndex, words: string[]): Scores {
 export function scoreWhole(index: CollegeIndex, typed: string): Scores {
   const scores: Scores = new Map(index.wholes.get(typed)?.map(({ entry, bonus }) => [entry, bonus]));
   for (let length = typed.length - 1; length <= typed.length + 1; length++) {
-    for (const { entry, name } of index.namesByLength.get(length) ?? []) {
-      if (isOneSlip(typed, name)) scores.set(entry, WHOLE.nameWithSlip);
+    for (const { entry, name, bonus } of index.namesByLength.get(length) ?? []) {
+      if (isOneSlip(typed, name)) scores.set(entry, Math.max(bonus, scores.get(entry) ?? 0));
     }
   }
   return scores;

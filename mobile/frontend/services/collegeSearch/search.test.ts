@@ -71,6 +71,15 @@ test.each([
   ['sam@gart', 'tech'],
 ])('%s finds %s first', (query, id) => expect(idsFor(query)[0]).toBe(id));
 
+test('a slip that makes another college’s initials is read by the words around it', () => {
+  const withInitials = indexOf([
+    college('initials', 'University of Alder at Harbor', 'Harbor', 'AL', 'uah.edu', 4),
+    college('slip', 'Utah State University', 'Logan', 'UT', 'usu.edu', 4),
+  ]);
+  expect(idsFor('uah state', withInitials)[0]).toBe('slip');
+  expect(idsFor('uah', withInitials)[0]).toBe('initials');
+});
+
 test.each([
   ['Sam+x@Mail.UMAR.edu', ['twin']],
   ['sam@d.umar.edu', ['dunmore']],
