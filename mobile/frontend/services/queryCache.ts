@@ -1,10 +1,15 @@
 import { DAY, hasPassed, isRefusal, MINUTE, WINDOWS, type EndpointName } from '@quadhop/contract';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient, type InfiniteData, type Query } from '@tanstack/react-query';
+import {
+  QueryClient,
+  type InfiniteData,
+  type Query,
+  type QueryCacheNotifyEvent,
+} from '@tanstack/react-query';
 import {
   experimental_createQueryPersister as createQueryPersister,
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
   type PersistedClient,
 } from '@tanstack/react-query-persist-client';
 import { Unreachable } from './backend';
@@ -16,6 +21,7 @@ const KEEPING = { buster: '1', maxAge: WINDOWS.session };
 /** What the app opens with. It is read in one piece at every start, so it stays small. */
 const KEPT: EndpointName[] = ['getMe', 'listOrders', 'listMyJobs', 'listLocations'];
 const KEPT_FOR_A_DAY: EndpointName[] = ['getOrder', 'getJob', 'listEndedJobs', 'getEarningTotals'];
+const ALL_KEPT = [...KEPT, ...KEPT_FOR_A_DAY];
 
 /** Large lists that seldom change. Each is stored by itself, and read when a screen first needs it. */
 const CATALOGS = ['listCampuses', 'listPlaces'] as const satisfies EndpointName[];
@@ -55,6 +61,12 @@ const shouldKeep = (query: Query) =>
   (isAmong(KEPT, query) ||
     (isAmong(KEPT_FOR_A_DAY, query) && !hasPassed(query.state.dataUpdatedAt + DAY, Date.now())));
 
+/** The library's own subscription saves everything whenever any query so much as starts to fetch. */
+const changesKept = (event: QueryCacheNotifyEvent) =>
+  (event.type === 'removed' ||
+    (event.type === 'updated' && ['success', 'setState'].includes(event.action.type))) &&
+  isAmong(ALL_KEPT, event.query);
+
 function firstPage(data: unknown) {
   const { pages, pageParams } = data as InfiniteData<unknown>;
   return { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
@@ -79,7 +91,7 @@ function serialize(client: PersistedClient): string {
 export async function openAccountCache(storage: StorageArea) {
   const queries = createQueryClient();
   keepCatalog(queries, 'listPlaces', storage);
-  for (const name of [...KEPT, ...KEPT_FOR_A_DAY]) queries.setQueryDefaults([name], { gcTime: Infinity });
+  for (const name of ALL_KEPT) queries.setQueryDefaults([name], { gcTime: Infinity });
 
   const options = {
     ...KEEPING,
@@ -89,5 +101,8 @@ export async function openAccountCache(storage: StorageArea) {
   };
   // A cache that cannot be read is discarded, and fills again from the server.
   await persistQueryClientRestore(options).catch(() => undefined);
-  return { queries, stop: persistQueryClientSubscribe(options) };
+  const stop = queries.getQueryCache().subscribe((event) => {
+    if (changesKept(event)) void persistQueryClientSave(options);
+  });
+  return { queries, stop };
 }
