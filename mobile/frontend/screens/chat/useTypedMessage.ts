@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { useStored } from '@/hooks/useStored';
 import type { Slot } from '@/services/storage';
 
-const TYPED: Slot<Record<string, string>> = {
+export const TYPED: Slot<Record<string, string>> = {
   name: 'typedMessages',
   version: 1,
   schema: z.record(z.string(), z.string()),

@@ -11,7 +11,7 @@ import { openJobsQuery, rankJobs, SORTS, without, type Sort } from '@/services/j
 import type { Slot } from '@/services/storage';
 import { useCourierPosition } from '../hooks/useCourierPosition';
 
-const SORT: Slot<Sort> = { name: 'jobSort', version: 1, schema: z.enum(SORTS), empty: 'newest' };
+export const SORT: Slot<Sort> = { name: 'jobSort', version: 1, schema: z.enum(SORTS), empty: 'newest' };
 
 export function useOpenJobs() {
   const account = useAccount();
