@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import { use, type ReactNode } from 'react';
+import { memo, use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,7 +21,16 @@ interface HeaderProps {
   children?: ReactNode;
 }
 
-export function Header({ title, subtitle, back, onBack, align, greeting, trailing, children }: HeaderProps) {
+export const Header = memo(function Header({
+  title,
+  subtitle,
+  back,
+  onBack,
+  align,
+  greeting,
+  trailing,
+  children,
+}: HeaderProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const navigation = use(NavigationContext);
@@ -82,7 +91,7 @@ export function Header({ title, subtitle, back, onBack, align, greeting, trailin
       {children}
     </Gradient>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
-import { makeStyles, radius, space, useTheme, type Tone } from '@/constants/theme';
+import { makeStyles, radius, space, useTints, type Tone } from '@/constants/theme';
 import { Text } from './Text';
 
 export function Badge({ label, tone = 'info' }: { label: string; tone?: Tone }) {
   const styles = useStyles();
   return (
-    <View style={[styles.badge, { backgroundColor: useTheme().tones[tone].tint }]}>
+    <View style={[styles.badge, useTints()[tone]]}>
       <Text variant="caption" weight="semibold" color={tone}>
         {label}
       </Text>

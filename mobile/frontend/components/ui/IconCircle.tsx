@@ -1,5 +1,5 @@
 import { View, type ViewStyle } from 'react-native';
-import { sizes, useTheme, type Tone } from '@/constants/theme';
+import { sizes, useTints, type Tone } from '@/constants/theme';
 import { Gradient } from './Gradient';
 import { Icon, type IconName } from './Icon';
 
@@ -24,13 +24,13 @@ export function IconCircle({
   tone = 'info',
   size = gradient ? 48 : sizes.target,
 }: IconCircleProps) {
-  const { tones } = useTheme();
+  const tints = useTints();
   const glyph = <Icon name={icon} size={Math.round(size * 0.45)} color={gradient ? 'onPrimary' : tone} />;
   return gradient ? (
     <Gradient name="icon" style={circle(size)}>
       {glyph}
     </Gradient>
   ) : (
-    <View style={[circle(size), { backgroundColor: tones[tone].tint }]}>{glyph}</View>
+    <View style={[circle(size), tints[tone]]}>{glyph}</View>
   );
 }

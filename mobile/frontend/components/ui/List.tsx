@@ -4,6 +4,7 @@ import { View, type ViewProps } from 'react-native';
 import { useAfterPaint } from '@/hooks/useAfterPaint';
 
 const DRAW_DISTANCE = 250;
+const LARGE_BATCHES = { initialDrawBatchSize: 12 };
 
 /** A row's measurement can arrive after the row has moved or gone, and FlashList 2.0 throws on its old index. */
 function Cell({ onLayout, ...rest }: ViewProps) {
@@ -15,8 +16,21 @@ function Cell({ onLayout, ...rest }: ViewProps) {
   return <View {...rest} onLayout={(event) => latest.current?.(event)} />;
 }
 
+interface ListProps<Item> extends FlashListProps<Item> {
+  ref?: Ref<FlashListRef<Item>>;
+  /** Many fit on a screen, so they are first measured in large batches and not two at a time. */
+  shortRows?: boolean;
+}
+
 /** A recycling list that shows the rows in view before it draws those just beyond. */
-export function List<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
+export function List<Item>({ shortRows, ...props }: ListProps<Item>) {
   const shown = useAfterPaint(!!props.data?.length);
-  return <FlashList CellRendererComponent={Cell} drawDistance={shown ? DRAW_DISTANCE : 0} {...props} />;
+  return (
+    <FlashList
+      CellRendererComponent={Cell}
+      drawDistance={shown ? DRAW_DISTANCE : 0}
+      overrideProps={shortRows ? LARGE_BATCHES : undefined}
+      {...props}
+    />
+  );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { radius, space, useTheme, type Tone } from '@/constants/theme';
+import { radius, space, useTints, type Tone } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
@@ -23,13 +23,13 @@ interface StripProps {
 
 /** Says what is happening, or whose turn it is. */
 export function Strip({ text, tone = 'info', icon = toneIcons[tone], trailing }: StripProps) {
-  const { tones } = useTheme();
+  const tints = useTints();
   useAnnouncement(tone === 'danger' && Platform.OS === 'ios' && text);
   return (
     <Row
       role={tone === 'danger' ? 'alert' : undefined}
       aria-live="polite"
-      style={[styles.strip, { backgroundColor: tones[tone].tint }]}
+      style={[styles.strip, tints[tone]]}
     >
       <Icon name={icon} size={18} color={tone} />
       <Text weight="medium" color={tone} style={styles.text}>

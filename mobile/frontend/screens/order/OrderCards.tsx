@@ -38,7 +38,7 @@ export function ActiveOrders({ title, orders }: { title: string; orders: OrderSu
   );
 }
 
-function ActiveOrderCard({ order }: Props) {
+export function ActiveOrderCard({ order }: Props) {
   const { t } = useTranslation('order');
   const navigation = useAppNavigation();
   const now = useNow();

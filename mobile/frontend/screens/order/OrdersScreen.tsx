@@ -1,10 +1,22 @@
+import { isActive, type OrderSummary } from '@quadhop/contract';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/cards/CardList';
 import { Header, Screen } from '@/components/navigation';
-import { Column, SectionTitle, StateView } from '@/components/ui';
+import { SectionTitle, StateView } from '@/components/ui';
 import type { TabProps } from '@/navigation/params';
-import { ActiveOrders, PastOrderCard } from './OrderCards';
+import { ActiveOrderCard, PastOrderCard } from './OrderCards';
 import { useOrders } from './useOrders';
+
+/** An order, or the title of a section. */
+type Row = OrderSummary | string;
+
+const section = (title: string, orders: OrderSummary[]): Row[] =>
+  orders.length > 0 ? [title, ...orders] : [];
+
+function drawRow({ item }: { item: Row }) {
+  if (typeof item === 'string') return <SectionTitle title={item} />;
+  return isActive(item.status) ? <ActiveOrderCard order={item} /> : <PastOrderCard order={item} />;
+}
 
 export function OrdersScreen({ navigation }: TabProps<'Orders'>) {
   const { t } = useTranslation('order');
@@ -14,17 +26,12 @@ export function OrdersScreen({ navigation }: TabProps<'Orders'>) {
   return (
     <Screen scroll={false} header={<Header title={t('orders.title')} subtitle={t('orders.subtitle')} />}>
       <CardList
-        data={past}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <PastOrderCard order={item} />}
+        data={[...section(t('orders.active'), active), ...section(t('orders.past'), past)]}
+        keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
+        getItemType={(row) => (typeof row === 'string' ? 'title' : row.status)}
+        renderItem={drawRow}
         onEndReached={loadMore}
         onRefresh={refetch}
-        ListHeaderComponent={
-          <Column>
-            <ActiveOrders title={t('orders.active')} orders={active} />
-            {past.length > 0 && <SectionTitle title={t('orders.past')} />}
-          </Column>
-        }
         ListFooterComponent={
           <StateView
             {...state}

@@ -1,5 +1,5 @@
 import type { Me } from '@quadhop/contract';
-import type { ComponentProps, ReactNode } from 'react';
+import { memo, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusSteps } from '@/components/cards';
 import { Header, Screen } from '@/components/navigation';
@@ -24,6 +24,12 @@ interface StepScreenProps extends Pick<ComponentProps<typeof Screen>, 'scrollRef
   children: ReactNode;
 }
 
+const Progress = memo(function Progress({ current }: { current: number }) {
+  const { t } = useTranslation('onboarding');
+  const steps = STEPS.map((name) => ({ label: t(`wizard.steps.${name}`), icon: ICONS[name] }));
+  return <StatusSteps current={current} steps={steps} />;
+});
+
 export function StepScreen({ step, title, hint, action, scrollRef, children }: StepScreenProps) {
   const { t } = useTranslation('onboarding');
   const isSent = useMe().courierStatus !== 'none';
@@ -40,12 +46,7 @@ export function StepScreen({ step, title, hint, action, scrollRef, children }: S
 
   return (
     <Screen header={header} scrollRef={scrollRef} footer={<MainAction {...action} />}>
-      {!isSent && (
-        <StatusSteps
-          current={current}
-          steps={STEPS.map((name) => ({ label: t(`wizard.steps.${name}`), icon: ICONS[name] }))}
-        />
-      )}
+      {!isSent && <Progress current={current} />}
       <Column gap="xs" style={{ marginVertical: space.xs }}>
         <Text variant="title" role="heading" aria-level={2}>
           {title}
