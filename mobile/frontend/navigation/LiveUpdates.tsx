@@ -1,10 +1,12 @@
 import { useEffect } from 'react';
 import { useAccount, useSession } from '@/context/SessionContext';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useApiQuery, useRefresh } from '@/hooks/useApiQuery';
 import { useLiveEvent } from '@/hooks/useLiveEvent';
 import { useOnline } from '@/hooks/useOnline';
 import { markOffline } from '@/services/connection';
 import { isCatalog } from '@/services/queryCache';
+import { refreshQueries } from '@/services/queryKeys';
 
 /** Holds the live connection, and refetches what the server says has changed. */
 export function LiveUpdates() {
@@ -12,14 +14,15 @@ export function LiveUpdates() {
   const { live, queries } = useAccount();
   const online = useOnline();
   const refresh = useRefresh();
-  useApiQuery('getMe');
+  // A refetch that began as the app mounted would draw every reader of the account twice.
+  useApiQuery('getMe', {}, { enabled: useAfterPaint() });
 
   useEffect(() => {
     if (!online) return;
     return live.open(async (state) => {
       if (state === 'signed_out') await expire();
       // Events are not kept for a socket that was away.
-      if (state === 'connected') await queries.invalidateQueries({ predicate: (query) => !isCatalog(query) });
+      if (state === 'connected') await refreshQueries(queries, { predicate: (query) => !isCatalog(query) });
       if (state === 'dropped' && !(await backend.isUp())) markOffline();
     });
   }, [online, live, queries, backend, expire]);
