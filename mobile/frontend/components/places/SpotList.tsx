@@ -47,7 +47,6 @@ export function SpotList({ kind, prefer, typed, onType, onChoose, onPin }: SpotL
       <List
         // Each search starts at its best match, however far the last one was scrolled.
         key={query}
-        shortRows
         data={found}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}

@@ -14,8 +14,9 @@ function sectionsFor(me: Me | null, colleges: readonly College[]) {
     if (me?.waitlistCampusIds.includes(college.id)) return 'waiting';
     return college.active && matching.length === 0 ? 'open' : null;
   }
+  const offered = colleges.filter(sectionOf);
   return (['yours', 'matching', 'waiting', 'open'] as const)
-    .map((name) => ({ name, rows: largestFirst(colleges.filter((college) => sectionOf(college) === name)) }))
+    .map((name) => ({ name, rows: largestFirst(offered.filter((college) => sectionOf(college) === name)) }))
     .filter(({ rows }) => rows.length > 0);
 }
 
