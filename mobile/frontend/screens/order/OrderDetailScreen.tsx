@@ -1,5 +1,5 @@
 import { canMove, isActive, isHeld, type OrderView } from '@quadhop/contract';
-import { isToday } from 'date-fns/isToday';
+import { isSameDay } from 'date-fns/isSameDay';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
@@ -33,7 +33,7 @@ function titlesOf(order: OrderView | undefined) {
   if (!order) return { title };
   if (order.type === 'person_to_person') return { title: order.description, subtitle: routeOfPeople(order) };
   const type = i18n.t(`orderType.${order.type}`);
-  const subtitle = isToday(order.createdAt)
+  const subtitle = isSameDay(order.createdAt, Date.now())
     ? i18n.t('order:orderDetail.placed', { type, time: formatTime(order.createdAt) })
     : i18n.t('order:orderDetail.placedEarlier', { type, time: formatDayAndTime(order.createdAt) });
   return { title, subtitle };
