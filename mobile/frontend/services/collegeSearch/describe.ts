@@ -97,23 +97,27 @@ export function describe({ name, aliases, city, state, domains }: College) {
     );
 
   const joined = (text: string) => wordsOf(text).join('');
-  const names = [...new Set([name, shortName])].map(joined);
+  const spoken = wordsOf(shortName);
+  const names = name === shortName ? [spoken.join('')] : [joined(name), spoken.join('')];
   // The other words tell what "est" means in "est virginia state". One word alone may be another's start.
-  const kept = wordsOf(shortName).filter((word) => !FILLERS.has(word) && !GENERIC.has(word));
+  const kept = spoken.filter((word) => !FILLERS.has(word) && !GENERIC.has(word));
   const shorts = kept.length > 1 ? [kept.join('')] : [];
+  const [slips, wholes] = [new Map<string, number>(), new Map<string, number>()];
+  for (const short of shorts) {
+    slips.set(short, WHOLE.shortWithSlip);
+    wholes.set(short, WHOLE.short);
+  }
+  for (const nickname of nicknames) wholes.set(joined(nickname), WHOLE.alias);
+  for (const label of labels) wholes.set(label, WHOLE.domain);
+  for (const whole of names) {
+    slips.set(whole, WHOLE.nameWithSlip);
+    wholes.set(whole, WHOLE.name);
+  }
   return {
     terms,
     names,
-    slips: new Map([
-      ...shorts.map((short) => [short, WHOLE.shortWithSlip] as const),
-      ...names.map((whole) => [whole, WHOLE.nameWithSlip] as const),
-    ]),
-    wholes: new Map([
-      ...shorts.map((short) => [short, WHOLE.short] as const),
-      ...nicknames.map((nickname) => [joined(nickname), WHOLE.alias] as const),
-      ...labels.map((label) => [label, WHOLE.domain] as const),
-      ...names.map((whole) => [whole, WHOLE.name] as const),
-    ]),
+    slips,
+    wholes,
     wordCount: words.length,
     stem: bitsFor(words, (word, at) => at < stemLength && !GENERIC.has(word)),
     branch: bitsFor(words, (word, at) => at >= stemLength && !GENERIC.has(word)),

@@ -195,3 +195,34 @@ test('a large index is built in slices, between which other work runs', async ()
   expect(idsFor('elm', await building)).toHaveLength(MOST_RESULTS);
   expect(idsFor('elm 449', await building)[0]).toBe('449');
 });
+
+test('one letter lists the colleges that start with it, the largest first', () => {
+  expect(idsFor('C')).toEqual(['york', 'iowa']);
+  expect(idsFor('m')).toEqual(['state']);
+});
+
+const crowd = ['Beauty College', 'Academy College', 'Texas College'].flatMap((kind) =>
+  Array.from({ length: 400 }, (_, at) =>
+    college(`${kind} ${at}`, `${kind} ${at}`, 'Elm', 'OH', 'elm.edu', 3),
+  ),
+);
+const small = college('small', 'Texas Beauty Academy', 'Quill', 'TX', 'tba.edu', 1);
+const large = college('large', 'Rowan College', 'Elm', 'OH', 'rowan.edu', 5);
+
+test('a word that many share finds the largest, and several such words find a small college', async () => {
+  const crowded = buildIndex([small, ...crowd, large]);
+  await jest.runAllTimersAsync();
+  for (const query of ['co', 'college']) expect(idsFor(query, await crowded)[0]).toBe('large');
+  for (const query of ['academy beauty texas', 'beauty quill', 'aca bea tex'])
+    expect(idsFor(query, await crowded)[0]).toBe('small');
+});
+
+test('the largest colleges can be searched first, and the same search later finds the rest', async () => {
+  let early;
+  const building = buildIndex([small, ...crowd, large], (part) => {
+    early = ['rowan', 'quill'].map((query) => idsFor(query, part));
+  });
+  await jest.runAllTimersAsync();
+  expect(early).toEqual([['large'], []]);
+  expect(idsFor('quill', await building)).toEqual(['small']);
+});

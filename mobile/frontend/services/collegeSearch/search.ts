@@ -1,4 +1,4 @@
-import { campusesForEmail, domainOf, LIMITS, type College } from '@quadhop/contract';
+import { campusesForEmail, domainOf, LIMITS, schoolDomainsOf, type College } from '@quadhop/contract';
 import { best, largestFirst, standingOf } from './best';
 import type { CollegeIndex } from './buildIndex';
 import { scoreWhole, scoreWords } from './score';
@@ -6,11 +6,12 @@ import { unglued } from './spelling';
 import { FILLERS, wordsOf } from './words';
 
 /** The colleges that would accept the address or, while it is half typed, those that it may become. */
-function byAddress({ colleges }: CollegeIndex, address: string): College[] {
+function byAddress(index: CollegeIndex, address: string): College[] {
   const domain = domainOf(address).replace(/^(https?:\/\/)?(www\.)?|\/.*$/g, '');
-  const holders = campusesForEmail(domain, colleges);
-  if (holders.length > 0 || domain === '') return largestFirst(holders);
-  return largestFirst(colleges.filter(({ domains }) => domains.some((held) => held.startsWith(domain))));
+  const alike = (text: string) => index.byDomainInitial.get(text.charAt(0)) ?? [];
+  const holders = campusesForEmail(domain, [...new Set(schoolDomainsOf(domain).flatMap(alike))]);
+  if (holders.length > 0) return largestFirst(holders);
+  return largestFirst(alike(domain).filter(({ domains }) => domains.some((held) => held.startsWith(domain))));
 }
 
 /** Two words may have run together, and the last may be the start of a filler: "university o". */
@@ -23,6 +24,10 @@ function otherReadings(index: CollegeIndex, words: string[]): string[][] {
 
 function byName(index: CollegeIndex, text: string): College[] {
   const typed = wordsOf(text);
+  const whole = typed.join('');
+  const starters = index.byInitial.get(whole);
+  if (starters) return largestFirst(starters);
+
   // A filler at the end may be the start of a word ("wake for") or a state ("in").
   const words = [...new Set(typed.filter((word, at) => !FILLERS.has(word) || at === typed.length - 1))];
   const scores = scoreWords(index, words);
@@ -32,7 +37,6 @@ function byName(index: CollegeIndex, text: string): College[] {
       scores.set(entry, Math.max(0.75 * score, scores.get(entry) ?? 0));
   }
 
-  const whole = typed.join('');
   // Without its fillers, "w&m" is a domain.
   const bonuses = [...new Set([words.join(''), whole])].flatMap((text) => [...scoreWhole(index, text)]);
   for (const [entry, bonus] of new Map(bonuses))

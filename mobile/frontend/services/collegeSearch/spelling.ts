@@ -1,32 +1,26 @@
 import Fuse from 'fuse.js';
-import type { CollegeIndex, Word } from './buildIndex';
-import { countBits, isOneSlip, lettersOf, soundOf, spelledOut } from './words';
+import type { CollegeIndex, Meaning, Word } from './buildIndex';
+import { ALWAYS_HEARD, isOneSlip, lettersOf, soundOf, spelledOut } from './words';
 
-/** A word of the directory that a typed word may mean, and how likely that is, up to 1. */
-export interface Meaning {
-  word: Word;
-  likeness: number;
+function completionsOf(index: CollegeIndex, typed: string): Word[] {
+  const words = index.wordsByStart.get(typed.slice(0, 2)) ?? [];
+  return typed.length > 2 ? words.filter(({ text }) => text.startsWith(typed)) : words;
 }
 
-export const completionsOf = (index: CollegeIndex, typed: string): Word[] =>
-  index.wordsByInitial.get(typed.charAt(0))?.filter(({ text }) => text.startsWith(typed)) ?? [];
-
 function soundAlikes(index: CollegeIndex, typed: string): Meaning[] {
-  const sound = soundOf(typed);
+  const [sound, letters] = [soundOf(typed), lettersOf(typed)];
   return completionsOf(index, typed.charAt(0))
-    .filter(
-      (word) =>
-        Math.abs(word.text.length - typed.length) < 3 && (word.sound ??= soundOf(word.text)) === sound,
-    )
+    .filter((word) => ((word.letters ^ letters) & ALWAYS_HEARD) === 0)
+    .filter(({ text }) => Math.abs(text.length - typed.length) < 3 && soundOf(text) === sound)
     .map((word) => ({ word, likeness: sound.length > 3 ? 0.7 : 0.6 }));
 }
 
 /** A nickname keeps the start of a word ("vandy", "mizzou") or its end ("bama"). */
 function clippedFrom(index: CollegeIndex, typed: string): Meaning[] {
   const start = typed.replace('zz', 'ss').replace(/(...(.))\2?(y|ie)$/, '$1');
-  const ended = [3, 4, 5].flatMap(
-    (cut) => index.wordsByLength.get(typed.length + cut)?.filter(({ text }) => text.endsWith(typed)) ?? [],
-  );
+  const letters = lettersOf(typed);
+  const endsSo = (word: Word) => (letters & ~word.letters) === 0 && word.text.endsWith(typed);
+  const ended = [3, 4, 5].flatMap((cut) => index.wordsByLength.get(typed.length + cut)?.filter(endsSo) ?? []);
   return [...completionsOf(index, start), ...ended].map((word) => ({ word, likeness: 0.7 }));
 }
 
@@ -37,7 +31,10 @@ function correctionsOf(index: CollegeIndex, typed: string): Meaning[] {
   const similar: Word[] = [];
   for (let length = typed.length - leeway; length <= typed.length + leeway; length++) {
     for (const word of index.wordsByLength.get(length) ?? []) {
-      if (countBits(word.letters ^ letters) <= 2) similar.push(word);
+      let differing = word.letters ^ letters;
+      // Each step clears one bit, so this keeps the words that differ by up to two letters.
+      differing &= differing - 1;
+      if ((differing & (differing - 1)) === 0) similar.push(word);
     }
   }
   // It counts two swapped letters as two errors, and a word that merely holds the typed one as none.
@@ -63,7 +60,7 @@ const mistypedStarts = (index: CollegeIndex, typed: string): Meaning[] =>
     )
     .map((word) => ({ word, likeness: 0.6 }));
 
-export function meaningsOf(index: CollegeIndex, typed: string): Meaning[] {
+function lookUp(index: CollegeIndex, typed: string): Meaning[] {
   const exact = index.words.get(spelledOut(typed));
   const completions = completionsOf(index, typed)
     .filter((word) => word !== exact)
@@ -75,6 +72,16 @@ export function meaningsOf(index: CollegeIndex, typed: string): Meaning[] {
     meanings.push(...clippedFrom(index, typed), ...soundAlikes(index, typed));
   if (typed.length >= shortest) meanings.push(...correctionsOf(index, typed));
   return meanings.length > 0 || typed.length < 5 ? meanings : mistypedStarts(index, typed);
+}
+
+const MOST_REMEMBERED = 100;
+
+/** A key changes only the last word, so the others are remembered. */
+export function meaningsOf(index: CollegeIndex, typed: string): Meaning[] {
+  const meanings = index.lookedUp.get(typed) ?? lookUp(index, typed);
+  if (index.lookedUp.size >= MOST_REMEMBERED) index.lookedUp.clear();
+  index.lookedUp.set(typed, meanings);
+  return meanings;
 }
 
 /** Splits a word into two that are known: "wakeforest", or "umass" even if that is one college's domain. */

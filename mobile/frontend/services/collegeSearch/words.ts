@@ -57,6 +57,9 @@ export function lettersOf(word: string): number {
   return letters;
 }
 
+/** The letters that `soundOf` leaves as they are. */
+export const ALWAYS_HEARD = lettersOf('bdjlmnrtvx');
+
 export function countBits(bits: number): number {
   let count = 0;
   for (; bits !== 0; bits &= bits - 1) count++;
