@@ -11,6 +11,7 @@ import {
   persistQueryClientRestore,
   persistQueryClientSave,
   type PersistedClient,
+  type PersistedQuery,
 } from '@tanstack/react-query-persist-client';
 import { Unreachable } from './backend';
 import { storageArea, type StorageArea } from './storage';
@@ -30,9 +31,28 @@ const isAmong = (names: EndpointName[], query: Query) => names.some((name) => na
 
 export const isCatalog = (query: Query): boolean => isAmong(CATALOGS, query);
 
+/** The library saves after every fetch. Writing an unchanged megabyte again would hold up the screen. */
+function catalogPersister(area: StorageArea) {
+  let saved: unknown;
+  return createQueryPersister<PersistedQuery>({
+    ...KEEPING,
+    prefix: 'catalog',
+    serialize: (query) => query,
+    deserialize: (query) => query,
+    storage: {
+      getItem: async (key) => JSON.parse((await area.getItem(key)) ?? 'null'),
+      removeItem: area.removeItem,
+      async setItem(key, query) {
+        if (query.state.data !== saved) await area.setItem(key, JSON.stringify(query));
+        saved = query.state.data;
+      },
+    },
+  });
+}
+
 function keepCatalog(queries: QueryClient, name: (typeof CATALOGS)[number], storage: StorageArea) {
   queries.setQueryDefaults([name], {
-    persister: createQueryPersister({ ...KEEPING, storage, prefix: 'catalog' }).persisterFn,
+    persister: catalogPersister(storage).persisterFn,
     refetchInterval: false,
     refetchOnWindowFocus: false,
     refetchOnMount: ({ state }) => hasPassed(state.dataUpdatedAt + MINUTE, Date.now()) || state.isInvalidated,
