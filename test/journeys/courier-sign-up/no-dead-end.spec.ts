@@ -95,6 +95,34 @@ test('from the waitlist to the opening', async ({ server, open }) => {
   expect(server.inbox.messages.filter(({ subject }) => subject.includes('open at St Odile'))).toHaveLength(1);
 });
 
+test('the list follows what is typed, and a row picks the college that it now shows', async ({ open }) => {
+  for (const at of [1, 2, 3, 4, 5, 6, 7]) await makeCampus({ name: `Larkspur College ${at}`, active: false });
+  await makeCampus({ name: 'Wexcombe Institute', active: false });
+  const page = await open();
+  await button(page, 'Earn as a courier').click();
+  await expect(page.getByRole('searchbox')).toBeFocused();
+  await expect(collegeRows(page)).toHaveCount(0);
+
+  await searchFor(page, 'larkspur');
+  await expect(collegeRows(page)).toHaveText([...Array(5).fill(/Larkspur/), /Show more/]);
+  await shot(page, 'college-many');
+  await button(page, 'Show more').click();
+  await expect(collegeRows(page)).toHaveText(Array(7).fill(/Larkspur/));
+  await searchFor(page, 'larkspur c');
+  await expect(collegeRows(page)).toHaveCount(6);
+
+  await button(page, 'Clear').click();
+  await expect(collegeRows(page)).toHaveCount(0);
+  await expect(button(page, 'Clear')).toBeHidden();
+
+  await searchFor(page, 'wexcombe');
+  await expect(collegeRows(page)).toHaveText([/Wexcombe/]);
+  await shot(page, 'college-one');
+  await collegeRows(page).click();
+  await expect(page.getByRole('searchbox')).toBeHidden();
+  await expect(page.getByText('Wexcombe Institute').filter({ visible: true }).first()).toBeVisible();
+});
+
 test('a college that is not listed reaches the operator', async ({ server, open }) => {
   const page = await open();
   await button(page, 'Earn as a courier').click();

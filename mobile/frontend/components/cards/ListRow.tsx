@@ -4,8 +4,8 @@ import type { Tone } from '@/constants/theme';
 import { RowFrame, type RowFrameProps } from './RowFrame';
 
 interface ListRowProps extends RowFrameProps {
-  title: string;
-  subtitle?: string | null;
+  title: ReactNode;
+  subtitle?: ReactNode;
   icon?: IconName;
   gradient?: boolean;
   tone?: Tone;

@@ -1,9 +1,16 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '@/components/ui';
+import { IconButton, KeptReady } from '@/components/ui';
 import { TextField, type TextFieldProps } from './TextField';
 
-export function SearchField(props: TextFieldProps & { value: string; onChangeText(text: string): void }) {
+type OnChangeText = (text: string) => void;
+
+const ClearButton = memo(function ClearButton({ onChangeText }: { onChangeText: OnChangeText }) {
   const { t } = useTranslation('kit');
+  return <IconButton icon="x" variant="plain" label={t('clear')} onPress={() => onChangeText('')} />;
+});
+
+export function SearchField(props: TextFieldProps & { value: string; onChangeText: OnChangeText }) {
   return (
     <TextField
       hideLabel
@@ -14,9 +21,9 @@ export function SearchField(props: TextFieldProps & { value: string; onChangeTex
       autoCapitalize="none"
       autoCorrect={false}
       trailing={
-        !!props.value && (
-          <IconButton icon="x" variant="plain" label={t('clear')} onPress={() => props.onChangeText('')} />
-        )
+        <KeptReady shown={!!props.value}>
+          <ClearButton onChangeText={props.onChangeText} />
+        </KeptReady>
       }
       {...props}
     />

@@ -7,6 +7,7 @@ export { Gradient } from './Gradient';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { IconCircle } from './IconCircle';
+export { KeptReady } from './KeptReady';
 export { Column, Divider, Row } from './Layout';
 export { List } from './List';
 export { Photo } from './Photo';

@@ -1,79 +1,51 @@
-import type { College, Me } from '@quadhop/contract';
-import { useState } from 'react';
+import type { College } from '@quadhop/contract';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, useWindowDimensions } from 'react-native';
-import { Card, ListRow } from '@/components/cards';
-import { Badge, Button, IconCircle } from '@/components/ui';
-import { useTheme } from '@/constants/theme';
-import { useOptionalMe } from '@/hooks/useMe';
+import { useWindowDimensions } from 'react-native';
+import { Card } from '@/components/cards';
+import { Button, Divider, KeptReady } from '@/components/ui';
+import { CollegeRow, type Picking } from './CollegeRow';
 
 /** About what fits above a keyboard. */
 const FIRST_ROWS = 5;
 const ROOM_FOR_ICONS = 360;
 
-/** One element for every row, which React then has no need to draw again. */
-const ICON = <IconCircle icon="book-open" />;
+const RULE = <Divider />;
 
-const TONES = { yours: 'info', open: 'success', waiting: 'info', waitlist: 'neutral' } as const;
+const ShowMore = memo(function ShowMore({ onExpand }: { onExpand(expanded: true): void }) {
+  const { t } = useTranslation('campus');
+  return <Button variant="text" icon="chevron-down" label={t('showMore')} onPress={() => onExpand(true)} />;
+});
 
-function badgeFor({ id, active }: College, me: Me | null): keyof typeof TONES {
-  if (me?.campus?.id === id) return 'yours';
-  if (active) return 'open';
-  return me?.waitlistCampusIds.includes(id) ? 'waiting' : 'waitlist';
+interface CollegeListProps extends Picking {
+  label: string;
+  colleges: College[];
+  /** These fill a short list with hidden rows, since changing a row is far quicker than making one. */
+  spares?: College[];
 }
 
-export const whereabouts = ({ city, state, domains }: College): string =>
-  [[city, state].filter(Boolean).join(', '), domains[0]].filter(Boolean).join(' · ');
-
-export interface Picking {
-  onPick(college: College): void;
-  busyId?: string;
-}
-
-export function CollegeList({
-  label,
-  colleges,
-  onPick,
-  busyId,
-}: Picking & { label: string; colleges: College[] }) {
-  const { t } = useTranslation(['campus', 'kit']);
-  const { colors } = useTheme();
+export function CollegeList({ label, colleges, spares = [], ...picking }: CollegeListProps) {
   const { width, fontScale } = useWindowDimensions();
-  const me = useOptionalMe();
-  const [expanded, setExpanded] = useState<College[]>();
-  const shown = expanded === colleges ? colleges : colleges.slice(0, FIRST_ROWS);
+  const [expanded, setExpanded] = useState(false);
+  const [listed, setListed] = useState(colleges);
+  if (listed !== colleges) {
+    setListed(colleges);
+    setExpanded(false);
+  }
+  const shown = expanded ? colleges : colleges.slice(0, FIRST_ROWS);
 
   return (
-    <Card divided label={label}>
-      {shown.map((college, place) => {
-        const badge = badgeFor(college, me);
-        return (
-          <ListRow
-            // Keyed by place, so that each keystroke only changes the rows' text.
-            key={place}
-            leading={width / fontScale >= ROOM_FOR_ICONS && ICON}
-            title={college.name}
-            subtitle={whereabouts(college)}
-            trailing={
-              college.id === busyId ? (
-                <ActivityIndicator color={colors.brand} aria-label={t('kit:loading')} />
-              ) : (
-                <Badge label={t(`badge.${badge}`)} tone={TONES[badge]} />
-              )
-            }
-            disabled={!!busyId}
-            onPress={() => onPick(college)}
-          />
-        );
-      })}
-      {shown.length < colleges.length && (
-        <Button
-          variant="text"
-          icon="chevron-down"
-          label={t('showMore')}
-          onPress={() => setExpanded(colleges)}
-        />
-      )}
+    <Card label={label}>
+      {[...shown, ...spares.slice(shown.length, FIRST_ROWS)].map((college, place) => (
+        // Keyed by place, so that each keystroke only changes the rows' text.
+        <KeptReady key={place} shown={place < shown.length}>
+          {place > 0 && RULE}
+          <CollegeRow college={college} withIcon={width / fontScale >= ROOM_FOR_ICONS} {...picking} />
+        </KeptReady>
+      ))}
+      <KeptReady shown={shown.length < colleges.length}>
+        <ShowMore onExpand={setExpanded} />
+      </KeptReady>
     </Card>
   );
 }

@@ -6,7 +6,7 @@ import { useApiMutation } from '@/hooks/useApiMutation';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useMe } from '@/hooks/useMe';
 import { largestFirst } from '@/services/collegeSearch';
-import { whereabouts } from './CollegeList';
+import { whereabouts } from './CollegeRow';
 import { acceptsAddress, nextStepFor } from './nextStep';
 
 const ICONS = { join: 'book-open', mismatch: 'mail', waitlist: 'bell', waiting: 'check' } as const;

@@ -10,9 +10,10 @@ import { useDialog } from '@/context/DialogContext';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useOptionalMe } from '@/hooks/useMe';
 import { putErrorOnForm } from '@/services/formErrors';
+import type { Observable } from '@/services/observable';
 
-/** `searched` starts the form off, so that nothing is typed twice. */
-export function NotListed({ searched }: { searched: string }) {
+/** The search starts the form off, so that nothing is typed twice. */
+export function NotListed({ typed }: { typed: Observable<string> }) {
   const { t } = useTranslation('campus');
   const dialog = useDialog();
   const me = useOptionalMe();
@@ -35,6 +36,7 @@ export function NotListed({ searched }: { searched: string }) {
   const send = form.handleSubmit((values) => sending.mutate(values));
 
   function open() {
+    const searched = typed.get().trim();
     if (!isDirty)
       form.reset({
         name: '',

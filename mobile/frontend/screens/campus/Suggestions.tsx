@@ -2,9 +2,9 @@ import { campusesForEmail, domainOf, type College, type Me } from '@quadhop/cont
 import { Fragment, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, SectionTitle, Strip } from '@/components/ui';
-import { useOptionalMe } from '@/hooks/useMe';
 import { largestFirst } from '@/services/collegeSearch';
-import { CollegeList, type Picking } from './CollegeList';
+import { CollegeList } from './CollegeList';
+import type { Picking } from './CollegeRow';
 
 function sectionsFor(me: Me | null, colleges: readonly College[]) {
   const matching = me ? campusesForEmail(me.email, colleges) : [];
@@ -23,8 +23,7 @@ function sectionsFor(me: Me | null, colleges: readonly College[]) {
 /** What is offered before anything is typed. */
 export function Suggestions({ colleges, ...picking }: Picking & { colleges: readonly College[] }) {
   const { t } = useTranslation('campus');
-  const me = useOptionalMe();
-
+  const { me } = picking;
   const sections = useMemo(() => sectionsFor(me, colleges), [me, colleges]);
 
   return (

@@ -1,11 +1,10 @@
 import { MINUTE } from '@quadhop/contract';
 import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useSession } from '@/context/SessionContext';
 import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useOptionalMe } from '@/hooks/useMe';
 import type { Backend, Directory } from '@/services/backend';
-import { buildIndex, type CollegeIndex } from '@/services/collegeSearch';
 import { noticeFailure } from '@/services/connection';
 
 const directoryQuery = (backend: Backend) =>
@@ -38,24 +37,4 @@ export function useDirectory() {
   const { refetch } = query;
   useEffect(() => void refetch({ cancelRefetch: false }), [waitlists, refetch]);
   return query;
-}
-
-/** It outlives the screen, which is opened again after sign-up. */
-let latest: { etag: string; index: Promise<CollegeIndex> } | undefined;
-
-function indexOf({ etag, colleges }: Directory) {
-  if (!latest || latest.etag !== etag) latest = { etag, index: buildIndex(colleges) };
-  return latest.index;
-}
-
-/** Undefined until the first index is built. An older one serves while a newer one is being built. */
-export function useCollegeIndex(directory: Directory | undefined): CollegeIndex | undefined {
-  const [index, setIndex] = useState<CollegeIndex>();
-  const suggested = useAfterPaint(!!directory);
-  useEffect(() => {
-    let wanted = true;
-    if (directory && suggested) void indexOf(directory).then((built) => wanted && setIndex(built));
-    return () => void (wanted = false);
-  }, [directory, suggested]);
-  return index;
 }
