@@ -44,6 +44,7 @@ export function CollegeList({ label, colleges, spares = [], ...picking }: Colleg
         </KeptReady>
       ))}
       <KeptReady shown={shown.length < colleges.length}>
+        {RULE}
         <ShowMore onExpand={setExpanded} />
       </KeptReady>
     </Card>
