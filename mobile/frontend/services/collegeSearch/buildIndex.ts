@@ -41,24 +41,23 @@ export class CollegeIndex {
     const place = this.entries.push(entry) - 1;
     for (const initial of initialsOf(names)) append(this.byInitial, initial, college);
     for (const initial of initialsOf(college.domains)) append(this.byDomainInitial, initial, college);
-    terms.forEach((term, text) => {
-      const word = this.word(text);
-      word.places.push(place);
-      word.terms.push(term);
-    });
+    terms.forEach((term, text) => this.addWord(text, place, term));
     wholes.forEach((bonus, text) => append(this.wholes, text, { entry, bonus }));
     slips.forEach((bonus, name) => append(this.namesByLength, name.length, { entry, name, bonus }));
   }
 
-  private word(text: string): Word {
+  private addWord(text: string, place: number, term: Term): void {
     const known = this.words.get(text);
-    if (known) return known;
-    const word = { text, letters: lettersOf(text), places: [], terms: [] };
+    if (known) {
+      known.places.push(place);
+      known.terms.push(term);
+      return;
+    }
+    const word = { text, letters: lettersOf(text), places: [place], terms: [term] };
     this.words.set(text, word);
     append(this.wordsByStart, text.charAt(0), word);
     if (text.length > 1) append(this.wordsByStart, text.slice(0, 2), word);
     append(this.wordsByLength, text.length, word);
-    return word;
   }
 }
 

@@ -22,6 +22,15 @@ export interface Term {
   covers: number;
 }
 
+/** Of a directory's 60,000 terms only about 150 differ, so equal ones share an object. */
+const TERMS = new Map<number, Term>();
+function termOf(weight: number, covers: number): Term {
+  const key = 1000 * covers + Math.round(100 * weight);
+  let term = TERMS.get(key);
+  if (!term) TERMS.set(key, (term = { weight, covers }));
+  return term;
+}
+
 const BRANCH = /-| at | in |(?<=University) and /;
 
 const bitsFor = (words: string[], test: (word: string, at: number) => boolean) =>
@@ -50,7 +59,7 @@ export function describe({ name, aliases, city, state, domains }: College) {
   const terms = new Map<string, Term>();
   function addTerm(word: string, weight: number, covers = 0) {
     const known = terms.get(word);
-    terms.set(word, { weight: Math.max(weight, known?.weight ?? 0), covers: covers | (known?.covers ?? 0) });
+    terms.set(word, termOf(Math.max(weight, known?.weight ?? 0), covers | (known?.covers ?? 0)));
   }
   function addAcronym(from: number, to: number) {
     if (to - from < 2) return;

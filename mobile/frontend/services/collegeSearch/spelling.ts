@@ -25,7 +25,7 @@ function clippedFrom(index: CollegeIndex, typed: string): Meaning[] {
 }
 
 /** fuse.js is slow over every word, so it gets those of about the same length and letters. */
-function correctionsOf(index: CollegeIndex, typed: string): Meaning[] {
+function correctionsOf(index: CollegeIndex, typed: string, isKnown: boolean): Meaning[] {
   const letters = lettersOf(typed);
   const leeway = typed.length < 7 ? 1 : 2;
   const similar: Word[] = [];
@@ -42,7 +42,7 @@ function correctionsOf(index: CollegeIndex, typed: string): Meaning[] {
     .filter(({ text }) => isOneSlip(typed, text))
     // A letter that the word lacks is a rarer slip than one dropped or moved.
     .map((word) => ({ word, likeness: letters & ~word.letters ? 0.7 : 0.75 }));
-  if (slips.length > 0 || typed.length < 5) return slips;
+  if (isKnown || slips.length > 0 || typed.length < 5) return slips;
   return new Fuse(similar, { keys: ['text'], threshold: 0.35, distance: 10, includeScore: true })
     .search(typed, { limit: 5 })
     .map(({ item, score = 0 }) => ({
@@ -66,11 +66,11 @@ function lookUp(index: CollegeIndex, typed: string): Meaning[] {
     .filter((word) => word !== exact)
     .map((word) => ({ word, likeness: 0.7 + (0.2 * typed.length) / word.text.length }));
   const meanings = exact ? [{ word: exact, likeness: 1 }, ...completions] : completions;
+  const isKnown = meanings.length > 0;
   // Even a real word may be a slip ("pittsburg"), but among short words nearly all are one slip apart.
-  const shortest = exact ? 6 : meanings.length > 0 ? 4 : 3;
-  if (meanings.length === 0 && typed.length > 3)
-    meanings.push(...clippedFrom(index, typed), ...soundAlikes(index, typed));
-  if (typed.length >= shortest) meanings.push(...correctionsOf(index, typed));
+  const shortest = exact ? 6 : isKnown ? 4 : 3;
+  if (!isKnown && typed.length > 3) meanings.push(...clippedFrom(index, typed), ...soundAlikes(index, typed));
+  if (typed.length >= shortest) meanings.push(...correctionsOf(index, typed, isKnown));
   return meanings.length > 0 || typed.length < 5 ? meanings : mistypedStarts(index, typed);
 }
 
