@@ -1,6 +1,6 @@
 import { CommonActions } from '@react-navigation/native';
 import { ORDER_TYPES } from '@quadhop/contract';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { createFakeDevice, createFakeServer, happen, launch, orderRequest } from '../../../test/app/launch';
 import { layOut, nativeFaults } from '../../../test/app/nativeRules';
@@ -30,8 +30,8 @@ async function open(name, params) {
   expect(screens().map(({ props }) => props.route.name)).toContain(name);
 }
 
-async function press(name, role = 'button') {
-  await happen(() => fireEvent.press(screen.getByRole(role, { name })));
+async function press(name, role = 'button', part = screen) {
+  await happen(() => fireEvent.press(part.getByRole(role, { name })));
   await check(name);
 }
 
@@ -62,7 +62,7 @@ test.each(['signedOut', 'noCampus', 'member'])('every route of the %s stage open
   await check(stage);
   if (!person) {
     await open('FindCollege');
-    await press(/Maple State/);
+    await press(/Maple State/, 'button', within(screen.getByLabelText('Open now')));
   }
 
   const params = { id, orderId: id, type: 'dining', email: 'sam@maple.edu' };
