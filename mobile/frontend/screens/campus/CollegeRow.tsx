@@ -14,9 +14,9 @@ export interface Picking {
 
 const TONES = { yours: 'info', open: 'success', waiting: 'info', waitlist: 'neutral' } as const;
 
-type Standing = keyof typeof TONES | 'joining';
+type Status = keyof typeof TONES | 'joining';
 
-function standingAt({ id, active }: College, { me, busyId }: Picking): Standing {
+function statusAt({ id, active }: College, { me, busyId }: Picking): Status {
   if (id === busyId) return 'joining';
   if (me?.campus?.id === id) return 'yours';
   if (active) return 'open';
@@ -31,13 +31,13 @@ const Words = createContext({ title: '', subtitle: '' });
 const Line = ({ name }: { name: 'title' | 'subtitle' }) => use(Words)[name];
 
 interface FrameProps {
-  standing: Standing;
+  status: Status;
   withIcon: boolean;
   disabled: boolean;
   pick: RefObject<(() => void) | null>;
 }
 
-const Frame = memo(function Frame({ standing, withIcon, disabled, pick }: FrameProps) {
+const Frame = memo(function Frame({ status, withIcon, disabled, pick }: FrameProps) {
   const { t } = useTranslation(['campus', 'kit']);
   const { colors } = useTheme();
   return (
@@ -46,10 +46,10 @@ const Frame = memo(function Frame({ standing, withIcon, disabled, pick }: FrameP
       title={<Line name="title" />}
       subtitle={<Line name="subtitle" />}
       trailing={
-        standing === 'joining' ? (
+        status === 'joining' ? (
           <ActivityIndicator color={colors.brand} aria-label={t('kit:loading')} />
         ) : (
-          <Badge label={t(`badge.${standing}`)} tone={TONES[standing]} />
+          <Badge label={t(`badge.${status}`)} tone={TONES[status]} />
         )
       }
       disabled={disabled}
@@ -68,7 +68,7 @@ export const CollegeRow = memo(function CollegeRow({
   return (
     <Words value={{ title: college.name, subtitle: whereabouts(college) }}>
       <Frame
-        standing={standingAt(college, picking)}
+        status={statusAt(college, picking)}
         withIcon={withIcon}
         disabled={!!picking.busyId}
         pick={pick}

@@ -39,8 +39,8 @@ export class CollegeIndex {
     const { terms, wholes, slips, names, wordCount, stem, branch } = describe(college);
     const entry = { college, names, wordCount, stem, branch };
     const place = this.entries.push(entry) - 1;
-    for (const initial of initialsOf(names)) append(this.byInitial, initial, college);
-    for (const initial of initialsOf(college.domains)) append(this.byDomainInitial, initial, college);
+    for (const initial of firstLetters(names)) append(this.byInitial, initial, college);
+    for (const initial of firstLetters(college.domains)) append(this.byDomainInitial, initial, college);
     terms.forEach((term, text) => this.addWord(text, place, term));
     wholes.forEach((bonus, text) => append(this.wholes, text, { entry, bonus }));
     slips.forEach((bonus, name) => append(this.namesByLength, name.length, { entry, name, bonus }));
@@ -61,7 +61,7 @@ export class CollegeIndex {
   }
 }
 
-const initialsOf = (texts: string[]) => new Set(texts.map((text) => text.charAt(0)));
+const firstLetters = (texts: string[]) => new Set(texts.map((text) => text.charAt(0)));
 
 function append<Key, Value>(lists: Map<Key, Value[]>, key: Key, value: Value) {
   const list = lists.get(key);

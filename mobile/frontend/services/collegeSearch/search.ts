@@ -25,6 +25,7 @@ function otherReadings(index: CollegeIndex, words: string[]): string[][] {
 function byName(index: CollegeIndex, text: string): College[] {
   const typed = wordsOf(text);
   const whole = typed.join('');
+  // Only a query of one letter is found here.
   const starters = index.byInitial.get(whole);
   if (starters) return largestFirst(starters);
 
